@@ -1,0 +1,1 @@
+export { Home as App } from '@/pages/Home';

@@ -1,0 +1,72 @@
+import { GENRE } from '@/constants/genres';
+import type { Mood } from '../types';
+
+export const melancholy: Mood = {
+  id: 'melancholy',
+  name: 'Melancholy',
+  background: '#CBD5DE',
+  ink: '#1A2532',
+  accent: '#27486E',
+  lightOverlay: 0.4,
+  grain: 0.6,
+  genreIds: [GENRE.drama],
+  excludedGenreIds: [
+    GENRE.comedy,
+    GENRE.action,
+    GENRE.horror,
+    GENRE.thriller,
+    GENRE.family,
+  ],
+  // A cold window, left, with its panes thrown across the page.
+  lamps: [
+    {
+      shape: 'glow',
+      colour: '#F4FAFF',
+      strength: 1.7,
+      at: [-5, 30],
+      reach: [85, 60],
+    },
+    {
+      shape: 'shaft',
+      colour: '#F4FAFF',
+      strength: 0.7,
+      angle: 200,
+      from: 14,
+      to: 32,
+      softness: 2.5,
+    },
+    {
+      shape: 'shaft',
+      colour: '#F4FAFF',
+      strength: 0.6,
+      angle: 200,
+      from: 38,
+      to: 56,
+      softness: 2.5,
+    },
+    {
+      shape: 'glow',
+      colour: '#7C93AD',
+      strength: 0.7,
+      at: [110, 70],
+      reach: [80, 90],
+    },
+  ],
+  shadow: { x: 13, y: 3, blur: 10, opacity: 0.26 },
+  paper: 'wideRuled',
+  tape: 'masking',
+  air: 'rain',
+  doodle: 'umbrella',
+  haptic: 'light',
+  filter: 'melancholy',
+  voice: {
+    greeting: 'Let it rain a while.',
+    heading: 'For a grey afternoon',
+    subheading: 'dramas that stay with you',
+    loading: 'Watching the window…',
+    emptyList: 'Nobody here. Try another list.',
+    emptySearch: 'Which one keeps coming back to you?',
+    emptyFilms: 'Some films stay with you. Open one and save it here.',
+    emptyPosters: 'A bare wall. Open a film and make a poster for it.',
+  },
+};

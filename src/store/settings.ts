@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { z } from 'zod';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { HAND_FONT_IDS } from '@/constants/fonts';
+import { DEFAULT_MOOD, findMood } from '@/mood/moods';
+
+const [phoneLocale] = getLocales();
+
+/** Each field falls back alone, so one damaged setting never resets the others. */
+const settingsSchema = z.object({
+  homeLayout: z.enum(['magazine', 'ticket', 'mood']).catch('magazine'),
+  moodId: z
+    .string()
+    .transform(id => findMood(id).id)
+    .catch(DEFAULT_MOOD.id),
+  paperTexture: z.boolean().catch(true),
+  handFont: z.enum(HAND_FONT_IDS).catch('caveat'),
+  reduceMotion: z.boolean().catch(false),
+  autoplayTrailer: z.boolean().catch(true),
+  region: z.string().catch(phoneLocale.regionCode ?? 'US'),
+  language: z.string().catch(phoneLocale.languageTag),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+const readSettings = (stored: unknown) =>
+  settingsSchema.parse({ ...Object(stored) });
+
+export const useSettings = create<Settings>()(
+  persist(() => readSettings({}), {
+    name: 'settings',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    merge: readSettings,
+  }),
+);
+
+export const changeSettings = (change: Partial<Settings>) =>
+  useSettings.setState(change);

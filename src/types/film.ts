@@ -1,0 +1,38 @@
+export type MediaType = 'movie' | 'tv';
+
+/** A film and a series can share an id, so the two travel together. */
+export interface FilmRef {
+  mediaType: MediaType;
+  tmdbId: number;
+}
+
+export interface MovieSummary extends FilmRef {
+  title: string;
+  year: number | null;
+  posterPath: string | null;
+  backdropPath: string | null;
+  /** Out of 10. An unrated title has 0. */
+  rating: number;
+  genreIds: number[];
+  overview: string;
+  /** Lists carry none, so it is empty until the detail is known. */
+  tagline: string;
+}
+
+export interface MovieDetail extends MovieSummary {
+  runtime: number | null;
+  genres: { id: number; name: string }[];
+  cast: { name: string; character: string }[];
+  /** The pictures that a poster can start from. */
+  backdropPaths: string[];
+  posterPaths: string[];
+  fetchedAt: string;
+}
+
+export type ListName = 'trending' | 'nowPlaying' | 'popular' | 'upcoming';
+
+/** Films with any of `genreIds` and none of `excludedGenreIds`. */
+export interface GenreRule {
+  genreIds: readonly number[];
+  excludedGenreIds: readonly number[];
+}

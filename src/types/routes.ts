@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { MovieSummary } from './film';
+
+export type TabRoutes = {
+  Home: undefined;
+  Search: undefined;
+  Notebook: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** Carries all that the card knew, so that the page opens at once. */
+  Detail: { film: MovieSummary };
+  Trailer: { film: MovieSummary };
+  Editor: { film: MovieSummary } | { posterId: string };
+  About: undefined;
+};
+
+export type StackPageProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges our routes into useNavigation()
+    interface RootParamList extends StackRoutes {}
+  }
+}
