@@ -19,7 +19,35 @@ export interface MovieSummary extends FilmRef {
   tagline: string;
 }
 
-export interface MovieDetail extends MovieSummary {
+export interface Review {
+  id: string;
+  tmdbId: number;
+  author: string;
+  rating: number | null;
+  /** As its author wrote it: Markdown, perhaps with HTML in it. */
+  content: string;
+  createdAt: string;
+}
+
+/** Where a title's reviews go on: those in the reader's language, then the English ones. */
+export interface ReviewCursor {
+  language: string;
+  page: number;
+}
+
+export interface ReviewPage {
+  reviews: Review[];
+  moreReviews: ReviewCursor | null;
+}
+
+export interface TrailerLinks {
+  /** The embed page, which plays inside the app. */
+  trailerUrl: string | null;
+  /** A page on the video site. */
+  trailerExternalUrl: string | null;
+}
+
+export interface MovieDetail extends MovieSummary, TrailerLinks, ReviewPage {
   runtime: number | null;
   genres: { id: number; name: string }[];
   cast: { name: string; character: string }[];
