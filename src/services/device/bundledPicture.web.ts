@@ -1,0 +1,1 @@
+export { downloadPicture as readBundledPicture } from './downloadPicture';
