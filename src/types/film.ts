@@ -43,6 +43,8 @@ export interface ReviewPage {
 export interface TrailerLinks {
   /** The embed page, which plays inside the app. */
   trailerUrl: string | null;
+  /** Embed pages to try, in order, when that one will not play. */
+  spareTrailerUrls: string[];
   /** A page on the video site. */
   trailerExternalUrl: string | null;
 }
@@ -58,6 +60,9 @@ export interface MovieDetail extends MovieSummary, TrailerLinks, ReviewPage {
 }
 
 export type ListName = 'trending' | 'nowPlaying' | 'popular' | 'upcoming';
+
+/** A named list, or the films that fit a mood. */
+export type FilmList = ListName | GenreRule;
 
 /** Films with any of `genreIds` and none of `excludedGenreIds`. */
 export interface GenreRule {

@@ -1,7 +1,6 @@
 import type {
+  FilmList,
   FilmRef,
-  GenreRule,
-  ListName,
   MovieDetail,
   MovieSummary,
   ReviewCursor,
@@ -30,9 +29,9 @@ export interface FilmPage {
 /** A source of films. Every call fails with a `CatalogueError`. */
 export interface Catalogue {
   isSample: boolean;
-  /** A named list, or the films that fit a mood's rule, most popular first. */
+  /** A mood's films come most popular first. */
   list(
-    list: ListName | GenreRule,
+    list: FilmList,
     page: number,
     options: RequestOptions,
   ): Promise<FilmPage>;
@@ -58,11 +57,12 @@ export type FailureKind =
   | 'unauthorised'
   | 'rateLimited'
   | 'notFound'
-  /** A fault at the catalogue's end, or an answer that cannot be read. */
+  /** Something else answered in the catalogue's place, such as a Wi-Fi sign-in page. */
+  | 'intercepted'
   | 'server';
 
 export class CatalogueError extends Error {
-  name = 'CatalogueError';
+  override name = 'CatalogueError';
 
   constructor(readonly kind: FailureKind) {
     super(`The catalogue failed: ${kind}`);
