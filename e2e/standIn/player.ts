@@ -1,4 +1,4 @@
-// Written from YouTube's IFrame Player API reference: only the parts that the app uses.
+// A model of YouTube's IFrame Player API: only the parts that the app uses.
 
 const NOT_EMBEDDABLE = 150;
 const NO_REFERRER = 153;
