@@ -9,7 +9,7 @@ import type { FilmList } from '@/types/film';
 import { listQuery, refreshList } from './catalogue/listQuery';
 import { OFFLINE, useIsOnline } from './catalogue/useFailure';
 import { useLocale } from './catalogue/useLocale';
-import { joinPages, usePaging } from './catalogue/usePaging';
+import { useJoinedPages, usePaging } from './catalogue/usePaging';
 import { useSteadyOrder } from './catalogue/useSteadyOrder';
 import { useCachedFilms } from './useCachedFilms';
 import { useCatalogue } from './useCatalogue';
@@ -23,19 +23,23 @@ export function useFilmList(list: FilmList) {
 
   const options = listQuery(catalogue, list, locale);
   const id = hashKey(options.queryKey);
-  const query = useInfiniteQuery({ ...options, select: joinPages });
+  const query = useInfiniteQuery(options);
+  const loaded = useJoinedPages(query.data);
   const fitting = useCachedFilms(
-    typeof list === 'object' && !query.data ? list : undefined,
+    typeof list === 'object' && !loaded ? list : undefined,
     PAGE_SIZE,
   );
-  const { films, hold, release } = useSteadyOrder(query.data ?? fitting, id);
+  const { films, hold, release } = useSteadyOrder(loaded ?? fitting, id);
   const paging = usePaging(query, { id, count: films.length, step: 1 });
 
   const refreshing = useMutation({
+    // Another list starts with no refresh under way, and none that failed.
+    mutationKey: options.queryKey,
     mutationFn: () => refreshList(client, catalogue, list, locale),
     onMutate: paging.rewind,
     onSuccess: release,
   });
+  const refresh = () => refreshing.mutate();
 
   return {
     films,
@@ -45,8 +49,8 @@ export function useFilmList(list: FilmList) {
     isRefreshing: refreshing.isPending,
     isComplete: paging.isComplete,
     loadMore: () => paging.loadAfter(films.length),
-    refresh: () => refreshing.mutate(),
-    retry: paging.retry,
+    refresh,
+    retry: refreshing.isError && query.isRefetchError ? refresh : paging.retry,
     /** Call when the reader starts to scroll: from then on, no background refresh moves a title. */
     holdOrder: hold,
   };

@@ -10,7 +10,7 @@ import {
 } from '@/utils/text';
 import { CATALOGUE } from './catalogue/queryClient';
 import { useLocale } from './catalogue/useLocale';
-import { FILM_PAGES, joinPages, usePaging } from './catalogue/usePaging';
+import { FILM_PAGES, useJoinedPages, usePaging } from './catalogue/usePaging';
 import { useCatalogue } from './useCatalogue';
 
 const DEBOUNCE_MS = 300;
@@ -49,10 +49,9 @@ export function useFilmSearch(typed: string) {
       ? ({ pageParam, signal }) =>
           catalogue.search(query, pageParam, { ...locale, signal })
       : skipToken,
-    select: joinPages,
     staleTime: LIST_LIFETIME_MS,
   });
-  const found = search.data ?? [];
+  const found = useJoinedPages(search.data) ?? [];
   const paging = usePaging(search, {
     id: hashKey(queryKey),
     count: found.length,

@@ -2,7 +2,7 @@ import type {
   InfiniteData,
   UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { FilmPage } from '@/services/catalogue/types';
 import type { MovieSummary } from '@/types/film';
 import { filmKey } from '@/utils/filmKey';
@@ -18,8 +18,12 @@ export const withoutRepeats = (films: MovieSummary[]) => [
   ...new Map(films.map(film => [filmKey(film), film])).values(),
 ];
 
-export const joinPages = (data: InfiniteData<FilmPage>) =>
-  withoutRepeats(data.pages.flatMap(page => page.films));
+/** The same array for as long as the pages are the same, which `useSteadyOrder` relies on. */
+export const useJoinedPages = (data?: InfiniteData<FilmPage>) =>
+  useMemo(
+    () => data && withoutRepeats(data.pages.flatMap(page => page.films)),
+    [data],
+  );
 
 interface Paging {
   /** Names the list, so that another one starts from its beginning. */

@@ -2,6 +2,7 @@ import { openDatabase, type Sql } from '@/services/device/database';
 import type { Locale } from '../types';
 import { oldestKept } from './lifetimes';
 
+// A film's `oldest_at` dates the oldest fact in its row: a list patches a row, and a detail replaces it.
 const MIGRATIONS = [
   `CREATE TABLE films (
      locale TEXT NOT NULL,

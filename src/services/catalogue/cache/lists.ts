@@ -66,26 +66,26 @@ export async function selectPage(sql: Sql, ref: PageRef) {
 }
 
 export async function storePage(sql: Sql, ref: PageRef, page: DatedPage) {
-  const locale = localeKey(ref);
+  const $locale = localeKey(ref);
   const summaries = Object.fromEntries(
     page.films.map(film => [filmKey(film), packSummary(film)]),
+  );
+  const $summaries = JSON.stringify(summaries);
+  // What is too old to keep, or damaged, must not live on under the patch below.
+  await sql.runAsync(
+    `DELETE FROM films
+     WHERE locale = $locale AND key IN (SELECT key FROM json_each($summaries))
+       AND (+oldest_at < $oldest OR NOT json_valid(summary))`,
+    { $locale, $summaries, $oldest: oldestKept() },
   );
   await sql.runAsync(
     `INSERT INTO films (locale, key, summary, oldest_at)
      SELECT $locale, key, value, $now FROM json_each($summaries) WHERE true
-     ON CONFLICT DO UPDATE SET
-       summary = iif(oldest_at < $oldest, excluded.summary, json_patch(summary, excluded.summary)),
-       detail = iif(oldest_at < $oldest, NULL, detail),
-       oldest_at = iif(oldest_at < $oldest, $now, oldest_at)`,
-    {
-      $locale: locale,
-      $summaries: JSON.stringify(summaries),
-      $now: page.fetchedAt,
-      $oldest: oldestKept(),
-    },
+     ON CONFLICT DO UPDATE SET summary = json_patch(summary, excluded.summary)`,
+    { $locale, $summaries, $now: page.fetchedAt },
   );
   await sql.runAsync('REPLACE INTO lists VALUES (?, ?, ?, ?, ?, ?)', [
-    locale,
+    $locale,
     listName(ref.list),
     ref.page,
     JSON.stringify(Object.keys(summaries)),
