@@ -1,7 +1,7 @@
 import { box, oval } from '@/poster/stickers/paths';
 
 /** Colours that run evenly from one height down to another. */
-export interface Fade {
+interface Fade {
   top: number;
   foot: number;
   colours: string[];

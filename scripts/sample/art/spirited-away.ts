@@ -40,9 +40,9 @@ const pole = stroke('M0 0 V-27 M-4 -24 h8 M-3 -21 h6', NIGHT, 0.8);
 const clouds = [
   cloud(-98, 108, 2.9, '#D9829F'),
   cloud(104, 108, -2.4, '#D9829F'),
-  cloud(-62, 108, -1.5, '#F7AFA6'),
+  cloud(-68, 108, -1.2, '#F7AFA6'),
   cloud(140, 108, 1.4, '#F7AFA6'),
-  cloud(62, 108, 1.1, '#F7AFA6'),
+  cloud(70, 108, 0.9, '#F7AFA6'),
   cloud(-142, 108, 1.1, '#F7AFA6'),
 ];
 
@@ -54,7 +54,7 @@ export const artwork: Artwork = {
     clouds,
     wisp(-30, 66, 34, '#F7AFA6'),
     wisp(30, 78, 26, PEACH),
-    ground(108, fade(108, 172, '#F3B3A8', SEA, NIGHT)),
+    ground(108, fade(108, 172, '#B790B4', SEA, NIGHT)),
     glints(0, 111, 147, 58, LIGHT),
     faint(
       0.35,
