@@ -6,6 +6,7 @@ const UNTRANSPILED = [
   '@?expo',
   '@gorhom',
   '@shopify',
+  'immer',
   'marked',
   'uuid',
 ];
@@ -19,6 +20,7 @@ const phone = (platform, testMatch) => ({
   setupFilesAfterEnv: [
     '<rootDir>/test/setup.ts',
     '<rootDir>/test/device/setup.ts',
+    '<rootDir>/test/poster/setup.ts',
   ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { HAND_FONT_IDS } from '@/constants/fonts';
 import {
   BRUSH_WIDTH,
+  CROP,
   INTENSITY,
   STICKER_SCALE,
   TEXT_SIZE,
@@ -10,7 +11,7 @@ import {
 import type { Poster } from './types';
 
 const number = z.number().finite();
-const within = ({ min, max }: Range) => z.number().min(min).max(max);
+const inRange = ({ min, max }: Range) => z.number().min(min).max(max);
 const name = z.string().min(1);
 const colour = z.string().regex(/^#[0-9a-f]{6}$/i);
 
@@ -19,7 +20,7 @@ const baseLayer = z.object({
   z: z.number().int(),
   x: number,
   y: number,
-  scale: within(STICKER_SCALE),
+  scale: inRange(STICKER_SCALE),
   rotation: number,
 });
 
@@ -29,7 +30,7 @@ const layer = z.discriminatedUnion('type', [
     text: name,
     font: z.enum(HAND_FONT_IDS),
     color: colour,
-    size: within(TEXT_SIZE),
+    size: inRange(TEXT_SIZE),
   }),
   baseLayer.extend({ type: z.literal('sticker'), stickerId: name }),
   baseLayer.extend({
@@ -38,7 +39,7 @@ const layer = z.discriminatedUnion('type', [
       .array(number)
       .min(2)
       .refine(points => points.length % 2 === 0),
-    width: within(BRUSH_WIDTH),
+    width: inRange(BRUSH_WIDTH),
     color: colour.nullable(),
   }),
 ]);
@@ -52,7 +53,7 @@ export const posterSchema = z.object({
   picture: z
     .object({ path: name, kind: z.enum(['backdrop', 'poster']) })
     .nullable(),
-  crop: within({ min: 0, max: 1 }),
+  crop: inRange(CROP),
   filter: z.object({
     preset: z.enum([
       'none',
@@ -65,7 +66,7 @@ export const posterSchema = z.object({
       'noir',
       'sepia',
     ]),
-    intensity: within(INTENSITY),
+    intensity: inRange(INTENSITY),
   }),
   layers: z.array(layer),
   baseImagePath: name.nullable(),

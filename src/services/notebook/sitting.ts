@@ -1,0 +1,99 @@
+import type { DrawingKit } from '@/poster/drawing/kit';
+import { renderThumbnail } from '@/poster/drawing/renderPoster';
+import { blankDesign } from '@/poster/edits';
+import { filmPictures } from '@/poster/filmPictures';
+import type { Design, Poster } from '@/poster/types';
+import { loadDrawingKit } from '@/services/device/drawingKit';
+import { readFile } from '@/services/device/files';
+import type { FilmRef, MovieSummary } from '@/types/film';
+import { newId } from '@/utils/newId';
+import { createBasePictures, type BasePictures } from './basePictures';
+import { NotebookError } from './failures';
+import { keepOriginal, loadPoster, savePoster } from './posters';
+
+/** One spell of work on one poster: all that the editor needs besides the edits. */
+export interface Sitting {
+  id: string;
+  name: string;
+  film: FilmRef | MovieSummary;
+  start: Design;
+  /** True when the poster should have a picture, and opens on paper for want of it. */
+  lacksPicture: boolean;
+  kit: DrawingKit;
+  pictures: BasePictures;
+}
+
+const succeeds = (work: Promise<unknown>) =>
+  work.then(
+    () => true,
+    () => false,
+  );
+
+const loadKit = () =>
+  loadDrawingKit().catch((cause: unknown) => {
+    throw new NotebookError(
+      'The drawing tools did not load. Check the connection, then try again.',
+      { cause },
+    );
+  });
+
+export async function startPoster(film: MovieSummary): Promise<Sitting> {
+  const kit = await loadKit();
+  const pictures = createBasePictures();
+  const [first = null] = filmPictures(film);
+  const lacksPicture = !!first && !(await succeeds(pictures.fetchSmall(first)));
+  const start = blankDesign(lacksPicture ? null : first);
+  const { title: name } = film;
+  return { id: newId(), name, film, start, lacksPicture, kit, pictures };
+}
+
+export async function reopenPoster(id: string): Promise<Sitting> {
+  const [poster, kit] = await Promise.all([loadPoster(id), loadKit()]);
+  const { name, mediaType, tmdbId, picture, crop, filter, layers } = poster;
+  const pictures = createBasePictures();
+  const lacksPicture = !(await succeeds(restorePicture(poster, pictures)));
+  void fetchOriginalFor(poster, pictures);
+  const start = { picture, crop, filter, layers };
+  const film = { mediaType, tmdbId };
+  return { id, name, film, start, lacksPicture, kit, pictures };
+}
+
+/** A stored copy that is gone or damaged is fetched again. */
+async function restorePicture(poster: Poster, pictures: BasePictures) {
+  const { picture, baseImagePath, hasOriginal: isOriginal } = poster;
+  if (!picture) return;
+  if (baseImagePath) {
+    await succeeds(
+      readFile(baseImagePath).then(bytes =>
+        pictures.keep(picture, { bytes, isOriginal }),
+      ),
+    );
+  }
+  await pictures.fetchSmall(picture);
+}
+
+/** Saves with the copy at hand. The original takes its place whenever it arrives. */
+export async function saveSitting(sitting: Sitting, design: Design) {
+  const { id, name, film, kit, pictures } = sitting;
+  const { mediaType, tmdbId } = film;
+  const image = pictures.imageOf(design.picture);
+  const poster = await savePoster(
+    { id, name, mediaType, tmdbId, ...design },
+    {
+      thumbnail: renderThumbnail(design, image, kit),
+      base: pictures.copyOf(design.picture),
+    },
+  );
+  void fetchOriginalFor(poster, pictures);
+  return poster;
+}
+
+/** If this fails, the small copy stays and the next sitting tries again. */
+async function fetchOriginalFor(poster: Poster, pictures: BasePictures) {
+  const { id, picture, hasOriginal } = poster;
+  if (!picture || hasOriginal) return;
+  await pictures.fetchOriginal(picture);
+  const copy = pictures.copyOf(picture);
+  if (copy?.isOriginal)
+    await succeeds(keepOriginal(id, picture.path, copy.bytes));
+}

@@ -1,0 +1,104 @@
+import isEqual from 'lodash/isEqual';
+import { create } from 'zustand';
+import { blankDesign, type Edit } from '@/poster/edits';
+import {
+  record,
+  redo,
+  startHistory,
+  undo,
+  type History,
+} from '@/poster/history';
+import { isMovable, type TextStyle } from '@/poster/layers';
+import type { Design } from '@/poster/types';
+
+export type Tool = 'slideshow' | 'filters' | 'text' | 'draw' | 'stickers';
+
+/** What the next text and the next stroke will be made with. */
+interface Pens {
+  textStyle: TextStyle;
+  brush: { color: string; width: number; isErasing: boolean };
+}
+
+interface OpenPoster extends Pens {
+  history: History<Design>;
+  /** The design that leaving would go back to. */
+  saved: Design;
+  /** What a gesture or a preview shows before it is a step. No component reads it. */
+  draft: Design | null;
+  /** The selected layer, or the stroke being drawn. */
+  inHandId: string | null;
+  tool: Tool;
+}
+
+const opened = (design: Design, pens: Pens): OpenPoster => ({
+  history: startHistory(design),
+  saved: design,
+  draft: null,
+  inHandId: null,
+  tool: 'slideshow',
+  ...pens,
+});
+
+export const pensOf = (color: string, font: TextStyle['font']): Pens => ({
+  textStyle: { font, color, size: 44 },
+  brush: { color, width: 8, isErasing: false },
+});
+
+export const useOpenPoster = create(() =>
+  opened(blankDesign(null), pensOf('', 'caveat')),
+);
+
+const { setState } = useOpenPoster;
+
+export const openPoster = (design: Design, pens: Pens) =>
+  setState(opened(design, pens));
+
+const travel = (move: (history: History<Design>) => History<Design>) =>
+  setState(({ history }) => ({ history: move(history), draft: null }));
+
+/** Makes one undo step. */
+export const editPoster = (edit: Edit) =>
+  travel(history => record(history, edit(history.present)));
+
+export const undoEdit = () => travel(undo);
+export const redoEdit = () => travel(redo);
+
+export const previewEdit = (edit: Edit) =>
+  setState(({ history }) => ({ draft: edit(history.present) }));
+
+export const endPreview = () => setState({ draft: null });
+
+export const takeInHand = (inHandId: string | null) => setState({ inHandId });
+
+export const pickTool = (tool: Tool) =>
+  setState(({ inHandId }) => ({
+    tool,
+    draft: null,
+    inHandId: tool === 'text' || tool === 'stickers' ? inHandId : null,
+  }));
+
+export const setBrush = (change: Partial<Pens['brush']>) =>
+  setState(({ brush }) => ({ brush: { ...brush, ...change } }));
+
+export const setTextStyle = (change: Partial<TextStyle>) =>
+  setState(({ textStyle }) => ({ textStyle: { ...textStyle, ...change } }));
+
+export const markSaved = (saved: Design) => setState({ saved });
+
+export const presentDesign = (state: OpenPoster) => state.history.present;
+
+export const shownDesign = (state: OpenPoster) =>
+  state.draft ?? state.history.present;
+
+export const hasUnsavedChanges = ({ history, saved }: OpenPoster) =>
+  !isEqual(history.present, saved);
+
+const inHandOf = (design: Design, id: string | null) =>
+  design.layers.filter(isMovable).find(layer => layer.id === id);
+
+export const selectedLayer = (state: OpenPoster) =>
+  inHandOf(presentDesign(state), state.inHandId);
+
+/** The selected layer as it is this instant, in the middle of a gesture. */
+export const movingLayer = (state: OpenPoster) =>
+  inHandOf(shownDesign(state), state.inHandId);
