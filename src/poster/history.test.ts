@@ -1,5 +1,5 @@
 import { anyEdit, fullDesign } from '@test/poster/designs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { loadPoster, savePoster } from '@/services/notebook/posters';
 import { blankDesign, type Edit } from './edits';
 import { record, redo, startHistory, undo, type History } from './history';

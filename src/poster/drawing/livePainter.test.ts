@@ -1,6 +1,6 @@
 import { anyEdit, aStroke, designWith, fullDesign } from '@test/poster/designs';
 import { countDifferences, pixelsOf } from '@test/poster/drawing';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { loadDrawingKit } from '@/services/device/drawingKit';
 import { changeLayer } from '../edits';
 import { isMovable } from '../layers';

@@ -11,4 +11,5 @@ export interface KeyPress {
 export type KeyListener = (press: KeyPress) => boolean;
 
 /** A phone reports no keys outside a text field. */
-export const listenToKeys = (_listener: KeyListener) => () => {};
+export const listenToKeys: (listener: KeyListener) => () => void =
+  () => () => {};

@@ -22,11 +22,10 @@ export interface Screen {
   close(): void;
 }
 
-export const ScreenView = SkiaPictureView;
-export type ScreenView = SkiaPictureView;
+export { SkiaPictureView as ScreenView };
 
 export function openScreen(
-  view: ScreenView,
+  view: SkiaPictureView,
   width: number,
   kit: DrawingKit,
 ): Screen {
