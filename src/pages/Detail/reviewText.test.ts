@@ -12,6 +12,7 @@ it.each([
   ['- One\n- Two\n\n7. Seven\n8. Eight', '• One\n• Two\n7. Seven\n8. Eight'],
   ['    An _indented_ start', 'An indented start'],
   ['**Loosely closed ** bold', 'Loosely closed  bold'],
+  ['Rating: ** stars, by **me**', 'Rating: ** stars, by me'],
   ['Fine<script>alert(1)</script><!-- note -->.', 'Fine.'],
 ])('shows no markup in %j', (content, shown) => {
   expect(plainText(readReview(content))).toBe(shown);

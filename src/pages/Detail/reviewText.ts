@@ -13,7 +13,7 @@ const TAG = /(<\/?[a-z][^<>]*>)/i;
 const UNSEEN = /<!--.*?-->|<(script|style)\b.*?<\/\1>/gis;
 const TYPED_BLOCK = /<\/?(p|div|center|blockquote)\b[^<>]*>/gi;
 /** Markdown refuses `**this **`, but many reviewers write it. */
-const LOOSE_BOLD = /(^|[^*\w])\*\*([^*\n]+)\*\*(?!\*)/g;
+const LOOSE_BOLD = /(^|[^*\w])\*\*([^*\n]+)\*\*(?![*\w])/g;
 
 const BOLD = /^(b|strong|h\d)$/;
 const ITALIC = /^(i|em|cite)$/;
