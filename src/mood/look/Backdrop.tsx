@@ -1,0 +1,77 @@
+import { use } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import grainTile from '@/assets/paper/grain.png';
+import { lightOf } from '../light';
+import { rulingOf } from '../ruling';
+import type { Mood } from '../types';
+import { Air } from './Air';
+import { AirMovesContext, BlendContext, useLookContext } from './contexts';
+import { PerMood } from './PerMood';
+import { backgroundStyle, fadingLayerStyle } from './platformStyle';
+import { Surface } from './Surface';
+import { useLookOptions, useMood } from './useMood';
+
+interface Props {
+  width: number;
+  height: number;
+  isStill: boolean;
+}
+
+/** The page under everything: paper, light, ruling, air and grain. */
+export function Backdrop(props: Props) {
+  const { paperTexture } = useLookOptions();
+
+  return (
+    <Surface fill="paper" aria-hidden style={styles.backdrop}>
+      <PerMood style={StyleSheet.absoluteFill} layerStyle={fadingLayerStyle}>
+        {mood => <Room mood={mood} {...props} />}
+      </PerMood>
+      {paperTexture && <Grain />}
+    </Surface>
+  );
+}
+
+function Room({ mood, width, height, isStill }: Props & { mood: Mood }) {
+  const { paperTexture } = useLookOptions();
+  const isCurrent = useMood() === mood;
+  const airMoves = use(AirMovesContext);
+  const patterns = [
+    ...(paperTexture ? rulingOf(mood) : []),
+    ...lightOf(mood).map(image => ({ image })),
+  ];
+
+  return (
+    <View style={[StyleSheet.absoluteFill, backgroundStyle(patterns)]}>
+      <Air
+        kind={mood.air}
+        moves={airMoves && isCurrent && !isStill}
+        width={width}
+        height={height}
+      />
+    </View>
+  );
+}
+
+function Grain() {
+  const blend = useLookContext(BlendContext);
+  const strength = useAnimatedStyle(() => ({ opacity: blend.get().grain }));
+
+  return (
+    <Animated.View
+      style={[StyleSheet.absoluteFill, fadingLayerStyle, strength]}
+    >
+      <Image source={grainTile} resizeMode="repeat" style={styles.grain} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  grain: { width: '100%', height: '100%' },
+});
