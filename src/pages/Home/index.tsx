@@ -1,5 +1,75 @@
-import { Text } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { FailureNote } from '@/components/FailureNote';
+import { PageList, useCellWidth } from '@/components/PageList';
+import { useFilmList } from '@/hooks/useFilmList';
+import { useMood } from '@/mood/look/useMood';
+import { useSettings } from '@/store/settings';
+import type { ListName, MovieSummary } from '@/types/film';
+import { filmKey } from '@/utils/filmKey';
+import { ArticleCard } from './ArticleCard';
+import { CoverCard } from './CoverCard';
+import { LayoutSwitcher } from './LayoutSwitcher';
+import { ListChips } from './ListChips';
+import { ListEnd } from './ListEnd';
+import { Masthead } from './Masthead';
+import { MoodHeading } from './MoodHeading';
+import { SampleNote } from './SampleNote';
+import { TicketCard } from './TicketCard';
+
+const LAYOUTS = {
+  magazine: { Card: ArticleCard, columns: 2, hasCover: true },
+  ticket: { Card: TicketCard, columns: 1, hasCover: false },
+  mood: { Card: ArticleCard, columns: 2, hasCover: false },
+};
 
 export function Home() {
-  return <Text>Movie Trailer Browser</Text>;
+  const layout = useSettings(settings => settings.homeLayout);
+  const mood = useMood();
+  const [listName, setListName] = useState<ListName>('trending');
+  const list = useFilmList(layout === 'mood' ? mood : listName);
+  const scroller = useRef<FlashListRef<MovieSummary>>(null);
+  useScrollToTop(scroller);
+
+  const { Card, columns, hasCover } = LAYOUTS[layout];
+  const width = useCellWidth(columns);
+  const cover = hasCover ? list.films[0] : undefined;
+  const hasFilms = list.films.length > 0;
+
+  return (
+    <PageList
+      ref={scroller}
+      data={cover ? list.films.slice(1) : list.films}
+      numColumns={columns}
+      keyExtractor={filmKey}
+      getItemType={() => columns}
+      renderItem={({ item }) => <Card film={item} width={width} />}
+      onScroll={list.holdOrder}
+      onEndReached={list.loadMore}
+      refreshing={list.isRefreshing}
+      onRefresh={list.refresh}
+      header={
+        <>
+          <Masthead isRefreshing={list.isRefreshing} onRefresh={list.refresh} />
+          <LayoutSwitcher />
+          {layout === 'mood' ? (
+            <MoodHeading />
+          ) : (
+            <ListChips current={listName} onChange={setListName} />
+          )}
+          <SampleNote />
+          {list.failure && (
+            <FailureNote
+              failure={list.failure}
+              onRetry={list.retry}
+              hasContent={hasFilms}
+            />
+          )}
+          {cover && <CoverCard film={cover} />}
+        </>
+      }
+      footer={<ListEnd list={list} columns={columns} />}
+    />
+  );
 }

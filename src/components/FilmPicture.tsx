@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { PixelRatio } from 'react-native';
+import { pictureUri } from '@/services/catalogue/pictures';
+import { Picture } from './Picture';
+
+export const HEIGHT_PER_WIDTH = { poster: 3 / 2, backdrop: 9 / 16 };
+
+interface Props {
+  path: string | null;
+  kind: keyof typeof HEIGHT_PER_WIDTH;
+  width: number;
+  height?: number;
+  children?: ReactNode;
+}
+
+/** A catalogue picture, fetched at the size shown. */
+export function FilmPicture({
+  path,
+  kind,
+  width,
+  height = Math.round(width * HEIGHT_PER_WIDTH[kind]),
+  children,
+}: Props) {
+  const uri =
+    path && pictureUri(path, kind, PixelRatio.getPixelSizeForLayoutSize(width));
+
+  return (
+    <Picture uri={uri} width={width} height={height}>
+      {children}
+    </Picture>
+  );
+}

@@ -1,0 +1,136 @@
+import {
+  BottomSheetModal,
+  BottomSheetModalProvider,
+  BottomSheetScrollView,
+  useBottomSheetModal,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import tw from 'twrnc';
+import { PAGE_MARGIN, usePageFrame } from '@/hooks/usePageFrame';
+import { Surface } from '@/mood/look/Surface';
+import { useLookOptions } from '@/mood/look/useMood';
+import { holdFocus } from '@/services/device/keyboardAccess';
+import { onDismissKey } from '@/services/device/dismissKey';
+
+const SLIDE_MS = 240;
+
+interface Props {
+  label: string;
+  scrim: 'scrim' | 'thinScrim';
+  onClosed: () => void;
+  children: (close: () => void) => ReactNode;
+}
+
+/** Mounted only while open: a closed sheet's backdrop swallows touches on some Android phones. */
+export function Sheet({ label, scrim, onClosed, children }: Props) {
+  const sheet = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  const { side } = usePageFrame();
+  const { reduceMotion } = useLookOptions();
+
+  useEffect(() => {
+    sheet.current?.present();
+    return onDismissKey(() => sheet.current?.dismiss());
+  }, []);
+
+  return (
+    <BottomSheetModalProvider>
+      <BottomSheetModal
+        ref={sheet}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={insets.top + 24}
+        animationConfigs={{ duration: SLIDE_MS }}
+        overrideReduceMotion={
+          reduceMotion ? ReduceMotion.Always : ReduceMotion.Never
+        }
+        backdropComponent={props => <Scrim {...props} fill={scrim} />}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onDismiss={onClosed}
+        style={{ marginHorizontal: side - PAGE_MARGIN }}
+      >
+        <BottomSheetScrollView>
+          <Content label={label} bottom={insets.bottom}>
+            {children}
+          </Content>
+        </BottomSheetScrollView>
+      </BottomSheetModal>
+    </BottomSheetModalProvider>
+  );
+}
+
+function Content({
+  label,
+  bottom,
+  children,
+}: Pick<Props, 'label' | 'children'> & { bottom: number }) {
+  const { dismiss } = useBottomSheetModal();
+  const close = () => dismiss();
+
+  return (
+    <View
+      ref={focusWhileMounted}
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={close}
+      style={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: bottom + 16 }}
+    >
+      {children(close)}
+    </View>
+  );
+}
+
+const focusWhileMounted = (view: View) => holdFocus(view);
+
+function Scrim({
+  animatedIndex,
+  fill,
+}: BottomSheetBackdropProps & { fill: Props['scrim'] }) {
+  const { dismiss } = useBottomSheetModal();
+  const fade = useAnimatedStyle(() => ({
+    opacity: Math.min(1, animatedIndex.get() + 1),
+  }));
+
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, fade]}>
+      <Pressable
+        role="button"
+        aria-label="Close"
+        onPress={() => dismiss()}
+        style={tw`flex-1`}
+      >
+        <Surface fill={fill} style={tw`flex-1`} />
+      </Pressable>
+    </Animated.View>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return (
+    <Surface
+      fill="card"
+      edge="rule"
+      style={[style, tw`rounded-t-3xl border border-b-0`]}
+    />
+  );
+}
+
+function Handle() {
+  return (
+    <Surface
+      fill="outline"
+      style={tw`mb-1 mt-2.5 h-1 w-10 self-center rounded-full`}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/mood/look/Icon';
+import { Surface } from '@/mood/look/Surface';
+
+interface Props {
+  uri: string | null;
+  width: number;
+  height: number;
+  /** Keeps the mood's light off it, as a poster that the user made requires. */
+  isUnlit?: boolean;
+  children?: ReactNode;
+}
+
+/** A picture in the mood's light, or blank paper where there is none. */
+export function Picture({ uri, width, height, isUnlit, children }: Props) {
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+
+  return (
+    <Surface fill="skeleton" style={[styles.frame, { width, height }]}>
+      {uri && uri !== failedUri ? (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          accessibilityLabel=""
+          onError={() => setFailedUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon
+          name="film-outline"
+          size={Math.min(40, width / 2.5)}
+          tone="softInk"
+        />
+      )}
+      {!isUnlit && <Surface fill="wash" style={StyleSheet.absoluteFill} />}
+      {children}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});

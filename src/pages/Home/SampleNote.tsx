@@ -1,0 +1,13 @@
+import tw from 'twrnc';
+import { useCatalogue } from '@/hooks/useCatalogue';
+import { Ink } from '@/mood/look/Ink';
+
+export function SampleNote() {
+  if (!useCatalogue().isSample) return null;
+
+  return (
+    <Ink variant="caption" tone="softInk" style={tw`text-center italic`}>
+      Sample films. Add a TMDB token for the rest.
+    </Ink>
+  );
+}

@@ -1,0 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Suspense, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import tw from 'twrnc';
+import { Backdrop } from '@/mood/look/Backdrop';
+import { MoodScope } from '@/mood/look/MoodScope';
+import { offShowStyle } from '@/mood/look/platformStyle';
+import { useOffShowMood } from '@/mood/look/useMood';
+
+interface Props {
+  hasStillAir?: boolean;
+  children: ReactNode;
+}
+
+/** What every screen stands on: its own opaque page, which sits out a fade while it is not on show. */
+export function Screen({ hasStillAir = false, children }: Props) {
+  const isOnShow = useIsFocused();
+  const offShowMood = useOffShowMood();
+  const { width, height } = useSafeAreaFrame();
+
+  return (
+    <MoodScope heldIn={isOnShow ? undefined : offShowMood}>
+      <View style={[tw`flex-1`, !isOnShow && offShowStyle]}>
+        <Backdrop
+          width={width}
+          height={height}
+          isStill={hasStillAir || !isOnShow}
+        />
+        <Suspense>{children}</Suspense>
+      </View>
+    </MoodScope>
+  );
+}
