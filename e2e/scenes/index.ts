@@ -1,0 +1,20 @@
+import type { Page } from '@playwright/test';
+import type { Settings } from '@/store/settings';
+import { comeToRest, openApp } from '../support/app';
+import type { StandIn } from '../standIn';
+import { homeScenes } from './home';
+import type { Scene } from './types';
+
+export const SCENES: Scene[] = [...homeScenes];
+
+export async function showScene(
+  scene: Scene,
+  page: Page,
+  standIn: StandIn,
+  settings?: Partial<Settings>,
+) {
+  await scene.prepare?.(standIn);
+  await openApp(page, settings);
+  await scene.reach(page, standIn);
+  await comeToRest(page);
+}
