@@ -9,6 +9,7 @@ const CAUSES: Record<FailureKind, string> = {
   timeout: 'TMDB took too long to answer',
   unauthorised: 'Service unavailable',
   rateLimited: 'TMDB is busy',
+  intercepted: 'This network wants you to sign in',
   notFound: 'TMDB no longer has this',
   server: 'TMDB had a fault',
 };
