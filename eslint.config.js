@@ -61,14 +61,14 @@ const forbid = (files, ...syntax) => ({
 });
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'build', '.expo']),
+  globalIgnores(['**/dist', 'build', '**/.expo']),
   expo,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     settings: { 'import/resolver': { typescript: true } },
   },
   {
-    files: ['*.js', 'plugins/*.js'],
+    files: ['**/*.config.js', 'plugins/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {

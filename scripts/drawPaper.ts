@@ -50,8 +50,8 @@ const TAPES: Record<TapeKind, Painter> = {
     return paint(
       colord({
         h: (170 + x * 1.5 + y * 0.9) % 360,
-        s: 95,
-        l: 81 + sheen,
+        s: 85,
+        l: 84 + sheen,
       }).toHex(),
       0.9,
     );

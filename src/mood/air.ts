@@ -17,7 +17,7 @@ type Particle = (size: number, turn: number) => string;
 const mote: Particle = size =>
   `m${-size} 0a${size} ${size} 0 1 0 ${size * 2} 0a${size} ${size} 0 1 0 ${-size * 2} 0`;
 
-const raindrop: Particle = size => `l${-size / 7} ${size}h1.4z`;
+const raindrop: Particle = size => `l${-size / 7} ${size}h1.9z`;
 
 const star: Particle = size =>
   `m0 ${-size}q0 ${size} ${size} ${size}q${-size} 0 ${-size} ${size}q0 ${-size} ${-size} ${-size}q${size} 0 ${size} ${-size}`;
@@ -53,7 +53,7 @@ const beam = (colour: string, angle: number, at: number) =>
   `linear-gradient(${angle}deg, ${withAlpha(colour, 0)} ${at - 7}%, ${withAlpha(colour, 0.08)} ${at}%, ${withAlpha(colour, 0)} ${at + 7}%)`;
 
 const cloud = (x: number, y: number, height: number) =>
-  `radial-gradient(42% ${height}% at ${x}% ${y}%, ${withAlpha('#C9D6C4', 0.085)} 0%, ${withAlpha('#C9D6C4', 0)} 100%)`;
+  `radial-gradient(42% ${height}% at ${x}% ${y}%, ${withAlpha('#C9D6C4', 0.1)} 0%, ${withAlpha('#C9D6C4', 0)} 100%)`;
 
 export const AIRS: Record<AirKind, () => [AirSheet, AirSheet]> = {
   dust: () => [
@@ -79,13 +79,13 @@ export const AIRS: Record<AirKind, () => [AirSheet, AirSheet]> = {
       drift: 'fall',
       seconds: 5,
       colour: withAlpha('#FFFFFF', 0.85),
-      path: particles(raindrop, scatter(24, 3), 26, 44),
+      path: particles(raindrop, scatter(46, 3), 28, 48),
     },
     {
       drift: 'fall',
       seconds: 9,
       colour: withAlpha('#5E7C9E', 0.24),
-      path: particles(raindrop, scatter(30, 4), 16, 28),
+      path: particles(raindrop, scatter(44, 4), 16, 28),
     },
   ],
   petals: () => [
@@ -93,7 +93,7 @@ export const AIRS: Record<AirKind, () => [AirSheet, AirSheet]> = {
       drift: 'fall',
       seconds: 36,
       colour: withAlpha('#F4789B', 0.34),
-      path: particles(petal, scatter(11, 5), 14, 20),
+      path: particles(petal, scatter(16, 5), 14, 20),
     },
     {
       drift: 'fall',
@@ -119,7 +119,7 @@ export const AIRS: Record<AirKind, () => [AirSheet, AirSheet]> = {
       drift: 'twinkle',
       seconds: 2.6,
       colour: '#FFFFFF',
-      path: particles(star, scatter(17, 7), 6, 12),
+      path: particles(star, scatter(26, 7), 6, 12),
     },
     {
       drift: 'twinkle',

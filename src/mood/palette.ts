@@ -51,7 +51,7 @@ export const paletteOf = memoize((mood: Mood) => {
     /** The picker's backdrop: thin, so that the change shows through it. */
     thinScrim: withAlpha(darkest, 0.08),
     shade: withAlpha(darkest, shadow.opacity),
-    wash: withAlpha(lamps[0].colour, lightOverlay * 0.14),
+    wash: withAlpha(lamps[0].colour, lightOverlay * (dark ? 0.07 : 0.16)),
   };
 });
 

@@ -26,43 +26,45 @@ const columns = (colour: string, gap: number): Pattern => ({
   size: `${gap}px 100%`,
 });
 
-const scratches = (colour: string): Pattern[] =>
-  scatter(4, 13).map(({ y, turn }, index) => {
-    const clear = withAlpha(colour, 0);
-    const angle = Math.round(index % 2 ? 58 + turn * 22 : 104 + turn * 18);
-    // Three lines close together, like a claw's.
-    const stops = [0, 1.3, 2.9].flatMap(offset => {
-      const at = 8 + y * 80 + offset;
-      return [
-        `${clear} ${(at - 0.16).toFixed(2)}%`,
-        `${colour} ${at.toFixed(2)}%`,
-        `${clear} ${(at + 0.16).toFixed(2)}%`,
-      ];
+/** Three curved, tapering cuts side by side, like a claw's, wherever a speck falls. */
+const SCRATCHES = scatter(13, 21)
+  .flatMap(({ x, y, size, turn }) => {
+    const lean = Math.round((turn - 0.5) * 90);
+    return [0, 1, 2].map(claw => {
+      const length = Math.round((40 + size * 60) * (claw === 1 ? 1 : 0.75));
+      const start = `M${Math.round(x * 400) + claw * 8} ${Math.round(y * 800) + (claw === 1 ? 0 : 9)}`;
+      return `${start}q${lean * 0.2} ${length * 0.6} ${lean} ${length}q${-lean * 0.8 - 3} ${-length * 0.4} ${-lean} ${-length}`;
     });
-    return { image: `linear-gradient(${angle}deg, ${stops.join(', ')})` };
-  });
+  })
+  .join('');
 
-const RULINGS: Record<PaperKind, (mood: Mood) => Pattern[]> = {
-  ruled: ({ ink, accent }) => [
+/** Printed lines are tiled patterns. Marks made by hand are one SVG path on a 400×800 page. */
+interface Ruling {
+  patterns?: Pattern[];
+  marks?: { path: string; colour: string };
+}
+
+const RULINGS: Record<PaperKind, (mood: Mood) => Ruling> = {
+  ruled: ({ ink, accent }) => ({ patterns: [
     { image: line('to right', withAlpha(accent, 0.4), 8) },
     { image: line('to right', withAlpha(accent, 0.25), 11) },
     rows(withAlpha(ink, 0.11), 28),
-  ],
-  grid: ({ ink }) => [
-    rows(withAlpha(ink, 0.05), 80),
-    columns(withAlpha(ink, 0.05), 80),
+  ]}),
+  grid: ({ ink }) => ({ patterns: [
+    rows(withAlpha(ink, 0.04), 80),
+    columns(withAlpha(ink, 0.04), 80),
     rows(withAlpha(ink, 0.045), 16),
     columns(withAlpha(ink, 0.045), 16),
-  ],
-  wideRuled: ({ accent }) => [rows(withAlpha(accent, 0.13), 44)],
-  dotted: ({ accent }) => [
+  ]}),
+  wideRuled: ({ accent }) => ({ patterns: [rows(withAlpha(accent, 0.13), 44)] }),
+  dotted: ({ accent }) => ({ patterns: [
     {
       image: `radial-gradient(circle at 50% 50%, ${withAlpha(accent, 0.2)} 1px, ${withAlpha(accent, 0)} 1.8px)`,
       size: '20px 20px',
     },
-  ],
-  scratched: ({ ink }) => scratches(withAlpha(ink, 0.1)),
-  plain: () => [],
+  ]}),
+  scratched: ({ ink }) => ({ marks: { path: SCRATCHES, colour: withAlpha(ink, 0.15) } }),
+  plain: () => ({}),
 };
 
 export const rulingOf = (mood: Mood) => RULINGS[mood.paper](mood);

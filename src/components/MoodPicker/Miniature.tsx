@@ -11,13 +11,16 @@ import type { Mood } from '@/mood/types';
 import { FilmPicture } from '../FilmPicture';
 
 const SWATCH = ['paper', 'ink', 'accent'] as const;
+const CANDIDATES = 8;
 const POSTER_WIDTH = 48;
 /** The page whose air the miniature shows, at a little under half size. */
 const AIR = { width: 180, height: 360 };
 
 /** A small page in one mood, made of the same parts as the app. */
 export function Miniature({ mood, width }: { mood: Mood; width: number }) {
-  const [film] = useCachedFilms(mood, 1);
+  const films = useCachedFilms(mood, CANDIDATES);
+  // A film fits best when its leading genre is one of the mood's.
+  const film = films.find(({ genreIds }) => mood.genreIds.includes(genreIds[0] ?? 0)) ?? films[0];
 
   return (
     <MoodScope heldIn={mood}>

@@ -1,6 +1,7 @@
 import { use } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 import grainTile from '@/assets/paper/grain.png';
 import { lightOf } from '../light';
 import { rulingOf } from '../ruling';
@@ -23,7 +24,7 @@ export function Backdrop(props: Props) {
   const { paperTexture } = useLookOptions();
 
   return (
-    <Surface fill="paper" aria-hidden style={styles.backdrop}>
+    <Surface testID="paper" fill="paper" aria-hidden style={styles.backdrop}>
       <PerMood style={StyleSheet.absoluteFill} layerStyle={fadingLayerStyle}>
         {mood => <Room mood={mood} {...props} />}
       </PerMood>
@@ -36,13 +37,16 @@ function Room({ mood, width, height, isStill }: Props & { mood: Mood }) {
   const { paperTexture } = useLookOptions();
   const isCurrent = useMood() === mood;
   const airMoves = use(AirMovesContext);
-  const patterns = [
-    ...(paperTexture ? rulingOf(mood) : []),
-    ...lightOf(mood).map(image => ({ image })),
-  ];
+  const { patterns = [], marks } = paperTexture ? rulingOf(mood) : {};
+  const light = lightOf(mood).map(image => ({ image }));
 
   return (
-    <View style={[StyleSheet.absoluteFill, backgroundStyle(patterns)]}>
+    <View style={[StyleSheet.absoluteFill, backgroundStyle([...patterns, ...light])]}>
+      {marks && (
+        <Svg width="100%" height="100%" viewBox="0 0 400 800" preserveAspectRatio="xMidYMid slice">
+          <Path d={marks.path} fill={marks.colour} />
+        </Svg>
+      )}
       <Air
         kind={mood.air}
         moves={airMoves && isCurrent && !isStill}

@@ -6,7 +6,7 @@ export function SampleNote() {
   if (!useCatalogue().isSample) return null;
 
   return (
-    <Ink variant="caption" tone="softInk" style={tw`text-center italic`}>
+    <Ink variant="caption" tone="softInk" style={tw`px-4 pt-1.5 italic`}>
       Sample films. Add a TMDB token for the rest.
     </Ink>
   );

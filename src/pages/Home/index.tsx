@@ -1,6 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
+import chunk from 'lodash/chunk';
 import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import tw from 'twrnc';
 import { FailureNote } from '@/components/FailureNote';
 import { PageList, useCellWidth } from '@/components/PageList';
 import { useFilmList } from '@/hooks/useFilmList';
@@ -29,7 +32,7 @@ export function Home() {
   const mood = useMood();
   const [listName, setListName] = useState<ListName>('trending');
   const list = useFilmList(layout === 'mood' ? mood : listName);
-  const scroller = useRef<FlashListRef<MovieSummary>>(null);
+  const scroller = useRef<FlashListRef<MovieSummary[]>>(null);
   useScrollToTop(scroller);
 
   const { Card, columns, hasCover } = LAYOUTS[layout];
@@ -40,11 +43,17 @@ export function Home() {
   return (
     <PageList
       ref={scroller}
-      data={cover ? list.films.slice(1) : list.films}
-      numColumns={columns}
-      keyExtractor={filmKey}
+      // Rows, not `numColumns`: FlashList keeps a grid's row heights after that changes.
+      data={chunk(cover ? list.films.slice(1) : list.films, columns)}
+      keyExtractor={row => row.map(filmKey).join()}
       getItemType={() => columns}
-      renderItem={({ item }) => <Card film={item} width={width} />}
+      renderItem={({ item: row }) => (
+        <View style={tw`flex-row items-start justify-between`}>
+          {row.map((film, column) => (
+            <Card key={column} film={film} width={width} />
+          ))}
+        </View>
+      )}
       onScroll={list.holdOrder}
       onEndReached={list.loadMore}
       refreshing={list.isRefreshing}
@@ -52,13 +61,13 @@ export function Home() {
       header={
         <>
           <Masthead isRefreshing={list.isRefreshing} onRefresh={list.refresh} />
+          <SampleNote />
           <LayoutSwitcher />
           {layout === 'mood' ? (
             <MoodHeading />
           ) : (
             <ListChips current={listName} onChange={setListName} />
           )}
-          <SampleNote />
           {list.failure && (
             <FailureNote
               failure={list.failure}
