@@ -2,10 +2,11 @@ import type { Page } from '@playwright/test';
 import type { Settings } from '@/store/settings';
 import { comeToRest, openApp } from '../support/app';
 import type { StandIn } from '../standIn';
+import { discoveryScenes } from './discovery';
 import { homeScenes } from './home';
 import type { Scene } from './types';
 
-export const SCENES: Scene[] = [...homeScenes];
+export const SCENES: Scene[] = [...homeScenes, ...discoveryScenes];
 
 export async function showScene(
   scene: Scene,

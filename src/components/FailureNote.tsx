@@ -3,29 +3,44 @@ import { Button } from './Button';
 import { EmptyPrompt } from './EmptyPrompt';
 import { PaperNote } from './PaperNote';
 
-const CAUSES: Record<FailureKind, string> = {
-  offline: 'You are offline',
-  unreachable: 'TMDB cannot be reached',
-  timeout: 'TMDB took too long to answer',
-  unauthorised: 'Service unavailable',
-  rateLimited: 'TMDB is busy',
-  intercepted: 'This network wants you to sign in',
-  notFound: 'TMDB no longer has this',
-  server: 'TMDB had a fault',
+const WORDS: Record<FailureKind, [cause: string, advice: string]> = {
+  offline: ['You are offline', 'This page will catch up when you reconnect.'],
+  unreachable: [
+    'TMDB cannot be reached',
+    'You are connected, but this network may be blocking it.',
+  ],
+  intercepted: [
+    'This network wants you to sign in',
+    'Open its Wi-Fi sign-in page in a browser, then retry.',
+  ],
+  timeout: ['TMDB took too long to answer', 'The signal may be weak.'],
+  unauthorised: ['Service unavailable', 'TMDB is not letting this app in.'],
+  rateLimited: ['TMDB is busy', 'It has had too many requests. Wait a moment.'],
+  notFound: ['Not found on TMDB', 'It may have been removed.'],
+  server: ['TMDB had a fault', 'The trouble is on its server. Try again soon.'],
 };
 
 interface Props {
   failure: CatalogueError;
   onRetry: () => void;
+  /** Without any, being offline takes the whole page. */
   hasContent: boolean;
+  /** Heads the note in place of the cause, which moves beneath it. */
+  title?: string;
 }
 
-export function FailureNote({ failure, onRetry, hasContent }: Props) {
+export function FailureNote({ failure, onRetry, hasContent, title }: Props) {
+  const [cause, advice] = WORDS[failure.kind];
   const retry = <Button label="Retry" onPress={onRetry} />;
 
-  return failure.kind === 'offline' && !hasContent ? (
-    <EmptyPrompt text="Connect to fill your notebook">{retry}</EmptyPrompt>
-  ) : (
-    <PaperNote title={CAUSES[failure.kind]}>{retry}</PaperNote>
+  if (failure.kind === 'offline' && !hasContent) {
+    return (
+      <EmptyPrompt text="Connect to fill your notebook">{retry}</EmptyPrompt>
+    );
+  }
+  return (
+    <PaperNote title={title ?? cause} message={title ? cause : advice}>
+      {retry}
+    </PaperNote>
   );
 }

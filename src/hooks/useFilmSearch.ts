@@ -66,7 +66,7 @@ export function useFilmSearch(typed: string) {
     failure: paging.failure,
     isLoading: paging.isLoading || (wanted !== query && films.length === 0),
     isLoadingMore: paging.isLoadingMore,
-    isComplete: paging.isComplete && films.length === found.length,
+    isTooShort: wanted === '' && typed.trim() !== '',
     loadMore: () => paging.loadAfter(films.length),
     retry: paging.retry,
   };

@@ -14,6 +14,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const TABS: TabEntry[] = (
   [
     { name: 'Home', icon: 'home', component: Home },
+    { name: 'Search', icon: 'search', component: deferred('Search') },
     { name: 'Settings', icon: 'options', component: deferred('Settings') },
   ] as const
 ).map(tab => ({ ...tab, blurTarget: createRef<View>() }));

@@ -10,11 +10,14 @@ import { inertProps } from '@/services/device/keyboardAccess';
 import { useOverlays } from '@/store/overlays';
 import type { StackRoutes } from '@/types/routes';
 import { deferred } from './deferred';
+import { Screen } from './Screen';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+const Detail = deferred('Detail');
 const Overlays = deferred('Overlays');
+const Trailer = deferred('Trailer');
 
 /** Navigators paint nothing, so only the mood's paper ever shows. */
 const CLEAR_THEME = {
@@ -50,6 +53,18 @@ function Screens() {
       }}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen
+        name="Detail"
+        component={Detail}
+        layout={({ children }) => <Screen>{children}</Screen>}
+      />
+      <Stack.Screen
+        name="Trailer"
+        component={Trailer}
+        layout={({ children }) => <Screen hasStillAir>{children}</Screen>}
+        // Turning the screen back during a transition can leave it stuck.
+        options={{ gestureEnabled: false, animation: 'none' }}
+      />
     </Stack.Navigator>
   );
 }

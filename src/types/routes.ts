@@ -4,7 +4,7 @@ import type { MovieSummary } from './film';
 
 export type TabRoutes = {
   Home: undefined;
-  Search: undefined;
+  Search: { startTyping: true } | undefined;
   Notebook: undefined;
   Settings: undefined;
 };

@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+import tw from 'twrnc';
+import { FilmPicture } from '@/components/FilmPicture';
+import { PAGE_MARGIN, usePageFrame } from '@/hooks/usePageFrame';
+import { Card } from '@/mood/look/Card';
+import { Ink } from '@/mood/look/Ink';
+import type { MovieDetail, MovieSummary } from '@/types/film';
+import { genreNames } from '@/utils/genreNames';
+import { factsLine } from './facts';
+
+const POSTER_SHARE = 0.3;
+
+interface Props {
+  film: MovieSummary;
+  detail?: MovieDetail;
+}
+
+/** The backdrop, and the poster taped over its edge beside the facts. */
+export function Heading({ film, detail }: Props) {
+  const { width } = usePageFrame();
+  const posterWidth = Math.round(width * POSTER_SHARE);
+  const facts = factsLine(film, detail?.runtime);
+  const genres =
+    detail?.genres.map(({ name }) => name) ?? genreNames(film.genreIds);
+
+  return (
+    <>
+      <View style={{ marginHorizontal: -PAGE_MARGIN }}>
+        <FilmPicture
+          path={film.backdropPath}
+          kind="backdrop"
+          width={width + PAGE_MARGIN * 2}
+        />
+      </View>
+      <View style={tw`flex-row items-start gap-4`}>
+        <Card
+          tilt={-2}
+          tape={['topLeft', 'bottomRight']}
+          tapeLength={48}
+          style={[tw`p-1.5`, { marginTop: -posterWidth * 0.55 }]}
+        >
+          <FilmPicture
+            path={film.posterPath}
+            kind="poster"
+            width={posterWidth}
+          />
+        </Card>
+        <View style={tw`flex-1 gap-1 pt-3`}>
+          <Ink role="heading" variant="title">
+            {film.title}
+          </Ink>
+          {facts !== '' && <Ink variant="label">{facts}</Ink>}
+          {genres.length > 0 && (
+            <Ink variant="caption" tone="softInk">
+              {genres.join(', ')}
+            </Ink>
+          )}
+        </View>
+      </View>
+    </>
+  );
+}
