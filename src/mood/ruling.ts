@@ -45,25 +45,35 @@ interface Ruling {
 }
 
 const RULINGS: Record<PaperKind, (mood: Mood) => Ruling> = {
-  ruled: ({ ink, accent }) => ({ patterns: [
-    { image: line('to right', withAlpha(accent, 0.4), 8) },
-    { image: line('to right', withAlpha(accent, 0.25), 11) },
-    rows(withAlpha(ink, 0.11), 28),
-  ]}),
-  grid: ({ ink }) => ({ patterns: [
-    rows(withAlpha(ink, 0.04), 80),
-    columns(withAlpha(ink, 0.04), 80),
-    rows(withAlpha(ink, 0.045), 16),
-    columns(withAlpha(ink, 0.045), 16),
-  ]}),
-  wideRuled: ({ accent }) => ({ patterns: [rows(withAlpha(accent, 0.13), 44)] }),
-  dotted: ({ accent }) => ({ patterns: [
-    {
-      image: `radial-gradient(circle at 50% 50%, ${withAlpha(accent, 0.2)} 1px, ${withAlpha(accent, 0)} 1.8px)`,
-      size: '20px 20px',
-    },
-  ]}),
-  scratched: ({ ink }) => ({ marks: { path: SCRATCHES, colour: withAlpha(ink, 0.15) } }),
+  ruled: ({ ink, accent }) => ({
+    patterns: [
+      { image: line('to right', withAlpha(accent, 0.4), 8) },
+      { image: line('to right', withAlpha(accent, 0.25), 11) },
+      rows(withAlpha(ink, 0.11), 28),
+    ],
+  }),
+  grid: ({ ink }) => ({
+    patterns: [
+      rows(withAlpha(ink, 0.04), 80),
+      columns(withAlpha(ink, 0.04), 80),
+      rows(withAlpha(ink, 0.045), 16),
+      columns(withAlpha(ink, 0.045), 16),
+    ],
+  }),
+  wideRuled: ({ accent }) => ({
+    patterns: [rows(withAlpha(accent, 0.13), 44)],
+  }),
+  dotted: ({ accent }) => ({
+    patterns: [
+      {
+        image: `radial-gradient(circle at 50% 50%, ${withAlpha(accent, 0.2)} 1px, ${withAlpha(accent, 0)} 1.8px)`,
+        size: '20px 20px',
+      },
+    ],
+  }),
+  scratched: ({ ink }) => ({
+    marks: { path: SCRATCHES, colour: withAlpha(ink, 0.15) },
+  }),
   plain: () => ({}),
 };
 

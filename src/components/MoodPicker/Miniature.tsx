@@ -20,7 +20,9 @@ const AIR = { width: 180, height: 360 };
 export function Miniature({ mood, width }: { mood: Mood; width: number }) {
   const films = useCachedFilms(mood, CANDIDATES);
   // A film fits best when its leading genre is one of the mood's.
-  const film = films.find(({ genreIds }) => mood.genreIds.includes(genreIds[0] ?? 0)) ?? films[0];
+  const film =
+    films.find(({ genreIds }) => mood.genreIds.includes(genreIds[0] ?? 0)) ??
+    films[0];
 
   return (
     <MoodScope heldIn={mood}>

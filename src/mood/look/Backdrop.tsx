@@ -41,9 +41,19 @@ function Room({ mood, width, height, isStill }: Props & { mood: Mood }) {
   const light = lightOf(mood).map(image => ({ image }));
 
   return (
-    <View style={[StyleSheet.absoluteFill, backgroundStyle([...patterns, ...light])]}>
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        backgroundStyle([...patterns, ...light]),
+      ]}
+    >
       {marks && (
-        <Svg width="100%" height="100%" viewBox="0 0 400 800" preserveAspectRatio="xMidYMid slice">
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 400 800"
+          preserveAspectRatio="xMidYMid slice"
+        >
           <Path d={marks.path} fill={marks.colour} />
         </Svg>
       )}

@@ -35,7 +35,12 @@ export function Tape({ at, length = 66, tilt = 0 }: Props) {
   const height = length / 3;
   const corner = { x: -length * 0.3, y: -height * 0.12 };
   const { angle, ...place } = {
-    top: { angle: 0, top: -height * 0.5, left: '50%' as const, marginLeft: -length / 2 },
+    top: {
+      angle: 0,
+      top: -height * 0.5,
+      left: '50%' as const,
+      marginLeft: -length / 2,
+    },
     topLeft: { angle: -40, top: corner.y, left: corner.x },
     topRight: { angle: 40, top: corner.y, right: corner.x },
     bottomRight: { angle: -40, bottom: corner.y, right: corner.x },

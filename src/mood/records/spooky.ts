@@ -19,8 +19,20 @@ export const spooky: Mood = {
   ],
   // A torch from below, and dark corners.
   lamps: [
-    { shape: 'glow', colour: '#5FD12B', strength: 0.46, at: [50, 100], reach: [110, 78] },
-    { shape: 'glow', colour: '#7B3FC4', strength: 0.42, at: [50, 10], reach: [80, 30] },
+    {
+      shape: 'glow',
+      colour: '#5FD12B',
+      strength: 0.46,
+      at: [50, 100],
+      reach: [110, 78],
+    },
+    {
+      shape: 'glow',
+      colour: '#7B3FC4',
+      strength: 0.42,
+      at: [50, 10],
+      reach: [80, 30],
+    },
     { shape: 'vignette', colour: '#020104', strength: 1.2, at: [50, 58] },
   ],
   shadow: { x: 0, y: -9, blur: 12, opacity: 0.85 },

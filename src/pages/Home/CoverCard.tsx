@@ -38,7 +38,10 @@ export function CoverCard({ film }: { film: MovieSummary }) {
           width={width}
           height={Math.round(width * 0.56)}
         >
-          <RatingBadge rating={film.rating} style={tw`bottom-2 right-2 top-auto`} />
+          <RatingBadge
+            rating={film.rating}
+            style={tw`bottom-2 right-2 top-auto`}
+          />
         </FilmPicture>
         <Ink variant="title" numberOfLines={2} style={tw`mt-2`}>
           {film.title}

@@ -1,0 +1,58 @@
+// Stand-ins for the parts that need a phone's layout pass before they draw anything.
+import type { ReactNode, Ref } from 'react';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (width: number, height: number) => () => ({
+    x: 0,
+    y: 0,
+    width,
+    height,
+  });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: box(320, 640),
+    measureFirstChildLayout: box(320, 0),
+    measureItemLayout: box(160, 200),
+  };
+});
+
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { createContext, createElement, use, useImperativeHandle } =
+    jest.requireActual<typeof import('react')>('react');
+  const Controls = createContext({});
+
+  function BottomSheetModal(props: {
+    ref: Ref<unknown>;
+    onDismiss: () => void;
+    children: ReactNode;
+  }) {
+    const controls = { present: () => undefined, dismiss: props.onDismiss };
+    useImperativeHandle(props.ref, () => controls);
+    return createElement(Controls, { value: controls }, props.children);
+  }
+
+  return {
+    ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+    BottomSheetModal,
+    useBottomSheetModal: function useBottomSheetModal() {
+      return use(Controls);
+    },
+  };
+});
+
+// Jest cannot run import(), and has no download to save.
+jest.mock('@/router/deferred', () => ({
+  deferred: (name: string) =>
+    jest.requireActual('@/router/deferredParts')[name],
+}));
