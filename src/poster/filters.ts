@@ -15,9 +15,9 @@ interface Look {
 export const FILTERS: Record<FilterId, Look> = {
   cosy: {
     name: 'Cosy',
-    saturation: 0.85,
-    black: [0.12, 0.05, 0],
-    white: [1.14, 0.99, 0.72],
+    saturation: 0.7,
+    black: [0.17, 0.05, 0.01],
+    white: [1.14, 0.98, 0.76],
   },
   thrilled: {
     name: 'Thrilled',

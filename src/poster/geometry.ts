@@ -9,6 +9,11 @@ export const minus = (a: Point, b: Point) => ({ x: a.x - b.x, y: a.y - b.y });
 
 export const plus = (a: Point, b: Point) => ({ x: a.x + b.x, y: a.y + b.y });
 
+export const times = ({ x, y }: Point, factor: number) => ({
+  x: x * factor,
+  y: y * factor,
+});
+
 export const distance = (a: Point, b: Point) =>
   Math.hypot(a.x - b.x, a.y - b.y);
 

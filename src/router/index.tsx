@@ -16,6 +16,7 @@ import { Tabs } from './Tabs';
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 const Detail = deferred('Detail');
+const Editor = deferred('Editor');
 const Overlays = deferred('Overlays');
 const Trailer = deferred('Trailer');
 
@@ -64,6 +65,13 @@ function Screens() {
         layout={({ children }) => <Screen hasStillAir>{children}</Screen>}
         // Turning the screen back during a transition can leave it stuck.
         options={{ gestureEnabled: false, animation: 'none' }}
+      />
+      <Stack.Screen
+        name="Editor"
+        component={Editor}
+        layout={({ children }) => <Screen hasStillAir>{children}</Screen>}
+        // Swiping back starts anywhere on the screen, and would fight drawing.
+        options={{ gestureEnabled: false }}
       />
     </Stack.Navigator>
   );

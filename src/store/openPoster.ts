@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { create } from 'zustand';
-import { blankDesign, type Edit } from '@/poster/edits';
+import { blankDesign, choosePicture, type Edit } from '@/poster/edits';
 import {
   record,
   redo,
@@ -9,9 +9,9 @@ import {
   type History,
 } from '@/poster/history';
 import { isMovable, type TextStyle } from '@/poster/layers';
-import type { Design } from '@/poster/types';
+import type { Design, FilmPicture } from '@/poster/types';
 
-export type Tool = 'slideshow' | 'filters' | 'text' | 'draw' | 'stickers';
+export type Tool = 'Slideshow' | 'Filters' | 'Text' | 'Draw' | 'Stickers';
 
 /** What the next text and the next stroke will be made with. */
 interface Pens {
@@ -25,17 +25,21 @@ interface OpenPoster extends Pens {
   saved: Design;
   /** What a gesture or a preview shows before it is a step. No component reads it. */
   draft: Design | null;
+  /** Set while the slideshow plays, with the picture that it is showing. */
+  autoPlay: { picture: FilmPicture | null } | null;
   /** The selected layer, or the stroke being drawn. */
   inHandId: string | null;
   tool: Tool;
 }
 
+const NO_PREVIEW = { draft: null, autoPlay: null };
+
 const opened = (design: Design, pens: Pens): OpenPoster => ({
   history: startHistory(design),
   saved: design,
-  draft: null,
+  ...NO_PREVIEW,
   inHandId: null,
-  tool: 'slideshow',
+  tool: 'Slideshow',
   ...pens,
 });
 
@@ -54,7 +58,7 @@ export const openPoster = (design: Design, pens: Pens) =>
   setState(opened(design, pens));
 
 const travel = (move: (history: History<Design>) => History<Design>) =>
-  setState(({ history }) => ({ history: move(history), draft: null }));
+  setState(({ history }) => ({ history: move(history), ...NO_PREVIEW }));
 
 /** Makes one undo step. */
 export const editPoster = (edit: Edit) =>
@@ -66,15 +70,20 @@ export const redoEdit = () => travel(redo);
 export const previewEdit = (edit: Edit) =>
   setState(({ history }) => ({ draft: edit(history.present) }));
 
-export const endPreview = () => setState({ draft: null });
+export const endPreview = () => setState(NO_PREVIEW);
+
+export function showSlide(picture: FilmPicture | null) {
+  setState({ autoPlay: { picture } });
+  if (picture) previewEdit(choosePicture(picture));
+}
 
 export const takeInHand = (inHandId: string | null) => setState({ inHandId });
 
 export const pickTool = (tool: Tool) =>
   setState(({ inHandId }) => ({
     tool,
-    draft: null,
-    inHandId: tool === 'text' || tool === 'stickers' ? inHandId : null,
+    ...NO_PREVIEW,
+    inHandId: tool === 'Text' || tool === 'Stickers' ? inHandId : null,
   }));
 
 export const setBrush = (change: Partial<Pens['brush']>) =>

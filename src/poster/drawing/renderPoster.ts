@@ -4,7 +4,7 @@ import {
   type SkCanvas,
   type SkImage,
 } from '@shopify/react-native-skia';
-import { CANVAS, EXPORT_WIDTH, THUMBNAIL_WIDTH } from '../limits';
+import { CANVAS, EXPORT_WIDTH, INTENSITY, THUMBNAIL_WIDTH } from '../limits';
 import type { Design, Filter } from '../types';
 import { drawBase } from './drawBase';
 import { drawPoster } from './drawPoster';
@@ -63,20 +63,21 @@ export const renderThumbnail = (
     image => image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY),
   );
 
-/** The base under each filter, as addresses that an image can show. */
+/** The base under each preset, as addresses that an image can show. */
 export function renderFilterPreviews(
-  filters: Filter[],
+  presets: Filter['preset'][],
   crop: number,
   base: SkImage | null,
   kit: DrawingKit,
 ) {
-  return filters.map(filter =>
-    render(
+  return presets.map(preset => {
+    const filter = { preset, intensity: INTENSITY.max };
+    const jpeg = render(
       kit,
       PREVIEW_WIDTH,
       canvas => drawBase(canvas, { crop, filter }, base),
-      image =>
-        `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY)}`,
-    ),
-  );
+      image => image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY),
+    );
+    return { preset, uri: `data:image/jpeg;base64,${jpeg}` };
+  });
 }

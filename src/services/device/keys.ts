@@ -3,13 +3,16 @@ export interface KeyPress {
   hasShift: boolean;
   /** Control, or Command on a Mac. */
   hasCommand: boolean;
-  /** The accessible name of what has the focus. */
-  focus: string | null;
 }
 
 /** Tells whether it used the key. */
 export type KeyListener = (press: KeyPress) => boolean;
 
-/** A phone reports no keys outside a text field. */
+// A phone reports no keys outside a text field.
+
+/** Hears the keys that no control has used, until the returned function is called. */
 export const listenToKeys: (listener: KeyListener) => () => void =
   () => () => {};
+
+/** Props that let a view take the focus, and hear keys while it has it. */
+export const keyProps: (listener: KeyListener) => object = () => ({});

@@ -37,19 +37,19 @@ export function createBasePictures() {
     for (const listener of listeners) listener();
   }
 
+  /** Tells whether there is now a copy to edit on. */
   async function fetchSmall(picture: FilmPicture) {
-    if (copyOf(picture)) return;
-    const uri = pictureUri(
-      picture.path,
-      picture.kind,
-      SMALL_WIDTH[picture.kind],
-    );
+    if (copyOf(picture)) return true;
+    const { path, kind } = picture;
+    const uri = pictureUri(path, kind, SMALL_WIDTH[kind]);
+    const isOriginal = uri === originalUri(picture);
     const stop = new AbortController();
     const timer = setTimeout(() => stop.abort(), SMALL_TIMEOUT_MS);
-    const bytes = await pictureBytes(uri, stop.signal).finally(() =>
-      clearTimeout(timer),
-    );
-    keep(picture, { bytes, isOriginal: uri === originalUri(picture) });
+    await pictureBytes(uri, stop.signal)
+      .then(bytes => keep(picture, { bytes, isOriginal }))
+      .catch(() => undefined);
+    clearTimeout(timer);
+    return copyOf(picture) !== undefined;
   }
 
   /** Never fails, since the small copy will do. Only the last one asked for goes on downloading. */

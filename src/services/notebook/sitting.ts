@@ -23,12 +23,6 @@ export interface Sitting {
   pictures: BasePictures;
 }
 
-const succeeds = (work: Promise<unknown>) =>
-  work.then(
-    () => true,
-    () => false,
-  );
-
 const loadKit = () =>
   loadDrawingKit().catch((cause: unknown) => {
     throw new NotebookError(
@@ -41,7 +35,7 @@ export async function startPoster(film: MovieSummary): Promise<Sitting> {
   const kit = await loadKit();
   const pictures = createBasePictures();
   const [first = null] = filmPictures(film);
-  const lacksPicture = !!first && !(await succeeds(pictures.fetchSmall(first)));
+  const lacksPicture = !!first && !(await pictures.fetchSmall(first));
   const start = blankDesign(lacksPicture ? null : first);
   const { title: name } = film;
   return { id: newId(), name, film, start, lacksPicture, kit, pictures };
@@ -51,7 +45,7 @@ export async function reopenPoster(id: string): Promise<Sitting> {
   const [poster, kit] = await Promise.all([loadPoster(id), loadKit()]);
   const { name, mediaType, tmdbId, picture, crop, filter, layers } = poster;
   const pictures = createBasePictures();
-  const lacksPicture = !(await succeeds(restorePicture(poster, pictures)));
+  const lacksPicture = !(await restorePicture(poster, pictures));
   void fetchOriginalFor(poster, pictures);
   const start = { picture, crop, filter, layers };
   const film = { mediaType, tmdbId };
@@ -61,15 +55,13 @@ export async function reopenPoster(id: string): Promise<Sitting> {
 /** A stored copy that is gone or damaged is fetched again. */
 async function restorePicture(poster: Poster, pictures: BasePictures) {
   const { picture, baseImagePath, hasOriginal: isOriginal } = poster;
-  if (!picture) return;
+  if (!picture) return true;
   if (baseImagePath) {
-    await succeeds(
-      readFile(baseImagePath).then(bytes =>
-        pictures.keep(picture, { bytes, isOriginal }),
-      ),
-    );
+    await readFile(baseImagePath)
+      .then(bytes => pictures.keep(picture, { bytes, isOriginal }))
+      .catch(() => undefined);
   }
-  await pictures.fetchSmall(picture);
+  return pictures.fetchSmall(picture);
 }
 
 /** Saves with the copy at hand. The original takes its place whenever it arrives. */
@@ -94,6 +86,6 @@ async function fetchOriginalFor(poster: Poster, pictures: BasePictures) {
   if (!picture || hasOriginal) return;
   await pictures.fetchOriginal(picture);
   const copy = pictures.copyOf(picture);
-  if (copy?.isOriginal)
-    await succeeds(keepOriginal(id, picture.path, copy.bytes));
+  if (!copy?.isOriginal) return;
+  await keepOriginal(id, picture.path, copy.bytes).catch(() => undefined);
 }
