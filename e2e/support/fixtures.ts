@@ -57,7 +57,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     ({ outsideWorld }, provide) =>
       provide({
         executablePath: chromiumPath(),
-        args: outsideWorld.browserArgs,
+        // With no graphics card, emulating one for every frame is far slower than plain software.
+        args: [...outsideWorld.browserArgs, '--disable-gpu-compositing'],
       }),
     { scope: 'worker' },
   ],

@@ -7,6 +7,7 @@ import type { Ref } from 'react';
 import { RefreshControl, View } from 'react-native';
 import tw from 'twrnc';
 import { usePageFrame } from '@/hooks/usePageFrame';
+import { FadesInView } from '@/mood/look/FadesInView';
 import { usePalette } from '@/mood/look/useMood';
 
 /** Half the gap between two columns. Every row, header and footer pads itself by this much. */
@@ -44,8 +45,11 @@ export function PageList<Item>({
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReachedThreshold={2}
+        drawDistance={250}
         {...props}
-        renderItem={info => <View style={cell}>{renderItem?.(info)}</View>}
+        renderItem={info => (
+          <FadesInView style={cell}>{renderItem?.(info)}</FadesInView>
+        )}
         ListHeaderComponent={<View style={cell}>{header}</View>}
         ListFooterComponent={<View style={cell}>{footer}</View>}
         refreshControl={

@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/mood/look/Icon';
 import { Surface } from '@/mood/look/Surface';
+import { BLANK_PICTURE } from '@/mood/palette';
 
 interface Props {
   uri: string | null;
@@ -18,7 +19,7 @@ export function Picture({ uri, width, height, isUnlit, children }: Props) {
   const [failedUri, setFailedUri] = useState<string | null>(null);
 
   return (
-    <Surface fill="skeleton" style={[styles.frame, { width, height }]}>
+    <View style={[styles.frame, { width, height }]}>
       {uri && uri !== failedUri ? (
         <Image
           source={{ uri }}
@@ -36,12 +37,13 @@ export function Picture({ uri, width, height, isUnlit, children }: Props) {
       )}
       {!isUnlit && <Surface fill="wash" style={StyleSheet.absoluteFill} />}
       {children}
-    </Surface>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
+    backgroundColor: BLANK_PICTURE,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

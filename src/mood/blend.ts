@@ -1,5 +1,6 @@
 import { colord } from 'colord';
 import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
 import { paletteOf, type Palette, type Role } from './palette';
 import type { Mood } from './types';
 
@@ -75,5 +76,6 @@ export function blendPigments(
   };
 }
 
-export const blendOf = (mood: Mood) =>
-  blendPigments([pigmentsOf(mood)], { [mood.id]: 1 });
+export const blendOf = memoize((mood: Mood) =>
+  blendPigments([pigmentsOf(mood)], { [mood.id]: 1 }),
+);

@@ -17,6 +17,9 @@ function mix(base: string, other: string, share: number) {
   }).toRgbString();
 }
 
+/** Shades whatever paper is under it, so it wears every mood without joining the fade. */
+export const BLANK_PICTURE = withAlpha('#808080', 0.16);
+
 export const isDark = (mood: Mood) => colord(mood.background).isDark();
 
 /** Every colour of the interface, derived from a mood's record. */

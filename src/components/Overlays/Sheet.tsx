@@ -75,11 +75,14 @@ function Content({
   children,
 }: Pick<Props, 'label' | 'children'> & { bottom: number }) {
   const { dismiss } = useBottomSheetModal();
+  const view = useRef<View>(null);
   const close = () => dismiss();
+
+  useEffect(() => (view.current ? holdFocus(view.current) : undefined), []);
 
   return (
     <View
-      ref={focusWhileMounted}
+      ref={view}
       role="dialog"
       aria-modal
       aria-label={label}
@@ -90,8 +93,6 @@ function Content({
     </View>
   );
 }
-
-const focusWhileMounted = (view: View) => holdFocus(view);
 
 function Scrim({
   animatedIndex,

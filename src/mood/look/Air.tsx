@@ -10,14 +10,15 @@ const sheetsOf = memoize((kind: AirKind) => AIRS[kind]());
 
 interface Props {
   kind: AirKind;
-  moves: boolean;
+  /** Without it the sheets are only drawn, which is cheaper than pausing them. */
+  motion?: 'running' | 'paused';
   /** The size of the page that it fills. */
   width: number;
   height: number;
 }
 
 /** Two sheets slide as wholes, which costs far less than moving each particle. */
-export function Air({ kind, moves, width, height }: Props) {
+export function Air({ kind, motion, width, height }: Props) {
   const scale = Math.max(width / AIR_TILE.width, height / AIR_TILE.height);
 
   return sheetsOf(kind).map((sheet, index) => (
@@ -25,11 +26,11 @@ export function Air({ kind, moves, width, height }: Props) {
       key={index}
       style={[
         frameOf(sheet, scale),
-        DRIFTS[sheet.drift],
-        {
+        motion && {
+          ...DRIFTS[sheet.drift],
           animationDuration: sheet.seconds * 1000,
           animationIterationCount: 'infinite',
-          animationPlayState: moves ? 'running' : 'paused',
+          animationPlayState: motion,
         },
       ]}
     >
@@ -54,37 +55,35 @@ const frameOf = (sheet: AirSheet, scale: number) =>
       ]
     : [styles.haze, backgroundStyle(sheet.gradients.map(image => ({ image })))];
 
-const slide = (from: object, to: object) => css.keyframes({ from, to });
-const loop = { animationTimingFunction: 'linear' } as const;
-const toAndFro = {
+type Pose = Pick<ViewStyle, 'opacity' | 'transform'>;
+
+const loop = (from: `${number}%`, to: `${number}%`): CSSStyle<ViewStyle> => ({
+  animationTimingFunction: 'linear',
+  animationName: css.keyframes({
+    from: { transform: [{ translateY: from }] },
+    to: { transform: [{ translateY: to }] },
+  }),
+});
+
+const toAndFro = (rest: Pose, furthest: Pose): CSSStyle<ViewStyle> => ({
   animationTimingFunction: 'ease-in-out',
   animationDirection: 'alternate',
-} as const;
-const top = { transform: [{ translateY: '0%' }] };
-const oneTileUp = { transform: [{ translateY: '-50%' }] };
+  animationName: css.keyframes({ from: rest, to: furthest }),
+});
 
+/** Each starts as the still sheet looks, so nothing jumps when it begins to move. */
 const DRIFTS: Record<Drift, CSSStyle<ViewStyle>> = {
-  fall: { ...loop, animationName: slide(oneTileUp, top) },
-  rise: { ...loop, animationName: slide(top, oneTileUp) },
-  sway: {
-    ...toAndFro,
-    animationName: slide(
-      { transform: [{ translateX: '-14%' }] },
-      { transform: [{ translateX: '14%' }] },
-    ),
-  },
-  sweep: {
-    ...toAndFro,
-    transformOrigin: '80% 0%',
-    animationName: slide(
-      { transform: [{ rotate: '0deg' }] },
-      { transform: [{ rotate: '12deg' }] },
-    ),
-  },
-  twinkle: {
-    ...toAndFro,
-    animationName: slide({ opacity: 1 }, { opacity: 0.2 }),
-  },
+  fall: loop('-50%', '0%'),
+  rise: loop('0%', '-50%'),
+  sway: toAndFro(
+    { transform: [{ translateX: '0%' }] },
+    { transform: [{ translateX: '20%' }] },
+  ),
+  sweep: toAndFro(
+    { transform: [{ rotate: '0deg' }] },
+    { transform: [{ rotate: '12deg' }] },
+  ),
+  twinkle: toAndFro({ opacity: 1 }, { opacity: 0.2 }),
 };
 
 const styles = StyleSheet.create({
@@ -95,5 +94,6 @@ const styles = StyleSheet.create({
     bottom: '-10%',
     left: '-35%',
     right: '-35%',
+    transformOrigin: '80% 0%',
   },
 });

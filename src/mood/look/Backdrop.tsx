@@ -36,7 +36,7 @@ export function Backdrop(props: Props) {
 function Room({ mood, width, height, isStill }: Props & { mood: Mood }) {
   const { paperTexture } = useLookOptions();
   const isCurrent = useMood() === mood;
-  const airMoves = use(AirMovesContext);
+  const motion = use(AirMovesContext) && !isStill ? 'running' : 'paused';
   const { patterns = [], marks } = paperTexture ? rulingOf(mood) : {};
   const light = lightOf(mood).map(image => ({ image }));
 
@@ -59,7 +59,7 @@ function Room({ mood, width, height, isStill }: Props & { mood: Mood }) {
       )}
       <Air
         kind={mood.air}
-        moves={airMoves && isCurrent && !isStill}
+        motion={isCurrent ? motion : undefined}
         width={width}
         height={height}
       />

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { MOODS } from '../moods';
@@ -33,7 +33,8 @@ export function MoodProvider({
   const air = useAirMoves();
   const [offShowMood, setOffShowMood] = useState(mood);
 
-  const isChanging = isPicking || settled !== mood;
+  // Deferred, so that mounting the layers never holds up the picker's own entrance.
+  const isChanging = useDeferredValue(isPicking) || settled !== mood;
   if (!isChanging && offShowMood !== mood) setOffShowMood(mood);
 
   const options = useMemo(

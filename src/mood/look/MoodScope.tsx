@@ -22,7 +22,7 @@ export function MoodScope({ heldIn, children }: Props) {
     () => ({ mood, layers: allLayers ?? [mood] }),
     [mood, allLayers],
   );
-  const heldBlend = useMemo(() => heldIn && blendOf(heldIn), [heldIn]);
+  const heldBlend = heldIn && blendOf(heldIn);
   const blend = useDerivedValue(() => heldBlend ?? outerBlend.get());
 
   return (
