@@ -2,13 +2,57 @@ import type { ExpoConfig } from 'expo/config';
 
 const BUNDLE_ID = 'app.movietrailerbrowser';
 
+/** The default mood's paper. Native code shows it before any mood is known. */
+const PAPER = '#F6ECD6';
+
 const config: ExpoConfig = {
   name: 'Movie Trailer Browser',
   slug: 'movie-trailer-browser',
   version: '1.0.0',
-  ios: { bundleIdentifier: BUNDLE_ID, supportsTablet: true },
-  android: { package: BUNDLE_ID },
+  // The trailer lifts this while it plays.
+  orientation: 'portrait',
+  // The mood decides between light and dark, never the phone.
+  userInterfaceStyle: 'light',
+  backgroundColor: PAPER,
+  ios: {
+    bundleIdentifier: BUNDLE_ID,
+    supportsTablet: true,
+    // An iPad that can split its screen ignores orientation locks.
+    requireFullScreen: true,
+    config: { usesNonExemptEncryption: false },
+    // Each screen sets the status bar, through native-stack.
+    infoPlist: { UIViewControllerBasedStatusBarAppearance: true },
+  },
+  android: {
+    package: BUNDLE_ID,
+    // Libraries and Expo's template ask for these. The app only ever adds a photo.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
   web: { output: 'single' },
+  plugins: [
+    // Without scenes, an app built with Xcode 27 crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // The interface is in English, so a right-to-left phone must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
+    [
+      'expo-media-library',
+      {
+        granularPermissions: [],
+        savePhotosPermission: 'Lets you save the posters that you export.',
+        photosPermission:
+          'Lets you save the posters that you export. Your photos are never read.',
+      },
+    ],
+    // With contrast enforced, Android paints its own scrim over the mood.
+    ['expo-navigation-bar', { enforceContrast: false }],
+    ['expo-splash-screen', { backgroundColor: PAPER }],
+    './plugins/withWholeWords',
+  ],
   experiments: { reactCompiler: true },
   extra: { tmdbReadToken: process.env.TMDB_READ_TOKEN?.trim() ?? '' },
 };
