@@ -1,6 +1,6 @@
 import { SPECIAL } from '../standIn/titles';
 import { button, filmCards } from '../support/app';
-import { openTitle, searchFor } from '../support/discovery';
+import { openTitle, searchFor, setOffline } from '../support/discovery';
 import type { Scene } from './types';
 
 export const discoveryScenes: Scene[] = [
@@ -69,13 +69,9 @@ export const discoveryScenes: Scene[] = [
     name: 'Home, offline with nothing cached',
     build: 'tmdb',
     prepare: standIn => standIn.behave({ fault: 'drop' }),
-    reach: async page => {
+    reach: async (page, standIn) => {
       await button(page, 'Retry').waitFor();
-      // Not the browser's offline mode, which would also cut off the app's own files.
-      await page.evaluate(() => {
-        Object.defineProperty(navigator, 'onLine', { value: false });
-        dispatchEvent(new Event('offline'));
-      });
+      await setOffline(page, standIn, true);
       await page.getByText('Connect to fill your notebook').waitFor();
     },
   },

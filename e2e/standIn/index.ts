@@ -20,7 +20,7 @@ export type Fault = number | 'drop' | 'silence' | 'signInPage';
 
 interface Behaviour extends Shelf {
   /** How long the API takes to answer, in ms. */
-  delay: number | ((url: URL) => number);
+  delay: number;
   /** Applies to the API, unless `faultWhen` picks other requests. */
   fault: Fault | null;
   faultWhen: (url: URL) => boolean;
@@ -44,6 +44,7 @@ const CORS = {
 export function createStandIn() {
   const requests: URL[] = [];
   let behaviour = USUAL;
+  let held = Promise.resolve();
 
   async function handle(request: IncomingMessage, response: ServerResponse) {
     const host = request.headers.host ?? request.headers[':authority'];
@@ -60,7 +61,7 @@ export function createStandIn() {
 
     const { delay, faultWhen, ...now } = behaviour;
     if (url.host === API_HOST) {
-      await wait(typeof delay === 'number' ? delay : delay(url));
+      await Promise.all([wait(delay), held]);
     }
 
     const fault = faultWhen(url) ? now.fault : null;
@@ -93,9 +94,11 @@ export function createStandIn() {
     behave(change: Partial<Behaviour>) {
       behaviour = { ...behaviour, ...change };
     },
-    reset() {
-      behaviour = USUAL;
-      requests.length = 0;
+    /** The API answers nothing until the function that this gives is called. */
+    holdAnswers() {
+      let release = () => {};
+      held = new Promise(resolve => (release = resolve));
+      return release;
     },
   };
 }
