@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { playerPage, playerUrl } from '@/pages/Trailer/playerPage';
 import { EMBED_ORIGIN } from '@/services/catalogue/trailerLinks';
@@ -6,6 +7,7 @@ import { SPECIAL, type Title } from './standIn/titles';
 import { button, openApp } from './support/app';
 import { openTitle, player } from './support/discovery';
 import { expect, test } from './support/fixtures';
+import { serveFolder } from './support/servers';
 
 async function watch(page: Page, title: Title, settings?: Partial<Settings>) {
   await openApp(page, settings);
@@ -52,14 +54,10 @@ for (const [key, events] of [
 ] as const) {
   test(`the phone's own page reports ${events.join(', then ')}`, async ({
     page,
-    baseURL,
-  }) => {
-    const body = playerPage(
-      playerUrl(`${EMBED_ORIGIN}/embed/${key}`, true, baseURL!),
-    );
-    await page.route(`${baseURL}/`, route =>
-      route.fulfill({ contentType: 'text/html', body }),
-    );
+  }, testInfo) => {
+    const site = await serveFolder(testInfo.outputPath());
+    const url = playerUrl(`${EMBED_ORIGIN}/embed/${key}`, true, site.url);
+    writeFileSync(testInfo.outputPath('index.html'), playerPage(url));
     const heard: string[] = [];
     await page.exposeFunction('postToApp', (event: string) =>
       heard.push(event),
@@ -67,7 +65,8 @@ for (const [key, events] of [
     await page.addInitScript(
       'window.ReactNativeWebView = { postMessage: event => postToApp(event) }',
     );
-    await page.goto('/');
+    await page.goto(site.url);
     await expect.poll(() => heard).toEqual(events);
+    site.close();
   });
 }

@@ -17,7 +17,7 @@ const WORDS: Record<FailureKind, [cause: string, advice: string]> = {
   unauthorised: ['Service unavailable', 'TMDB is not letting this app in.'],
   rateLimited: ['TMDB is busy', 'It has had too many requests. Wait a moment.'],
   notFound: ['Not found on TMDB', 'It may have been removed.'],
-  server: ['TMDB had a fault', 'The trouble is on its server. Try again soon.'],
+  server: ['TMDB had a fault', 'Try again in a little while.'],
 };
 
 interface Props {

@@ -2,10 +2,12 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import { use, type ComponentType, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconTabs, type IconTab } from '@/components/IconTabs';
+import { offShowStyle } from '@/mood/look/platformStyle';
 import type { TabRoutes } from '@/types/routes';
 
 export interface TabEntry extends IconTab<keyof TabRoutes> {
@@ -20,6 +22,7 @@ export function TabBar({
   navigation,
 }: BottomTabBarProps & { tabs: TabEntry[] }) {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const isOnShow = useIsFocused();
   const current = tabs[state.index];
 
   const open = (name: keyof TabRoutes) => {
@@ -30,7 +33,7 @@ export function TabBar({
 
   return (
     <View
-      style={styles.bar}
+      style={[styles.bar, !isOnShow && offShowStyle]}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
     >
       <BlurView

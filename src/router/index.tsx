@@ -7,6 +7,7 @@ import { useHasBeenIdle } from '@/hooks/useHasBeenIdle';
 import { useSystemBars } from '@/hooks/useSystemBars';
 import { useLookOptions } from '@/mood/look/useMood';
 import { inertProps } from '@/services/device/keyboardAccess';
+import { keepScreensBeneath } from '@/services/device/stackOptions';
 import { useOverlays } from '@/store/overlays';
 import type { StackRoutes } from '@/types/routes';
 import { deferred } from './deferred';
@@ -51,6 +52,7 @@ function Screens() {
         headerShown: false,
         animation: reduceMotion ? 'none' : 'default',
         ...statusBar,
+        ...keepScreensBeneath,
       }}
     >
       <Stack.Screen name="Tabs" component={Tabs} />

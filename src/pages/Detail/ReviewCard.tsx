@@ -5,17 +5,13 @@ import { Button } from '@/components/Button';
 import { Card } from '@/mood/look/Card';
 import { Ink } from '@/mood/look/Ink';
 import type { Review } from '@/types/film';
-import { cutAtWord, tidySpaces } from '@/utils/text';
-import { plainText, readReview, type Paragraph } from './reviewText';
-
-const OPENING_LENGTH = 180;
+import { openingOf, readReview, type Paragraph } from './reviewText';
 
 export function ReviewCard({ review }: { review: Review }) {
   const [isOpen, setOpen] = useState(false);
   const paragraphs = readReview(review.content);
-  const whole = tidySpaces(plainText(paragraphs));
-  const opening = cutAtWord(whole, OPENING_LENGTH);
-  const isLong = opening !== whole;
+  const opening = openingOf(paragraphs);
+  const isLong = opening !== undefined;
   const byline = [
     review.author && `@${review.author}`,
     review.rating && `${review.rating}/10`,
@@ -48,7 +44,7 @@ function Prose({ spans }: { spans: Paragraph }) {
       {spans.map(({ text, isBold, isItalic }, place) => (
         <Text
           key={place}
-          style={tw.style({ 'font-bold': isBold, italic: isItalic })}
+          style={[isBold && tw`font-bold`, isItalic && tw`italic`]}
         >
           {text}
         </Text>

@@ -1,4 +1,4 @@
-import { plainText, readReview } from './reviewText';
+import { openingOf, plainText, readReview } from './reviewText';
 
 it.each([
   ['One.\r\n\r\nTwo\r\nlines.', 'One.\nTwo\nlines.'],
@@ -35,4 +35,12 @@ it('keeps emphasis, from Markdown and HTML alike', () => {
       { text: 'one', isBold: false, isItalic: true },
     ],
   ]);
+});
+
+it.each([
+  ['Short.\n\nAnd sweet.', undefined],
+  [`# Title\n\n${'word '.repeat(99)}`, `Title\n${'word '.repeat(31)}word…`],
+  ['a\nb\nc\nd\ne\nf', 'a\nb\nc\nd\ne'],
+])('opens a review with five lines at most (%#)', (content, opening) => {
+  expect(openingOf(readReview(content))).toBe(opening);
 });

@@ -1,5 +1,6 @@
 import { decodeHTML } from 'entities/lib/decode.js';
 import { marked } from 'marked';
+import { cutAtWord, tidySpaces } from '@/utils/text';
 
 export interface Span {
   text: string;
@@ -8,6 +9,10 @@ export interface Span {
 }
 
 export type Paragraph = Span[];
+
+/** In characters. A short line still takes a whole one. */
+const LINE_LENGTH = 40;
+const OPENING_LENGTH = 5 * LINE_LENGTH;
 
 const TAG = /(<\/?[a-z][^<>]*>)/i;
 const UNSEEN = /<!--.*?-->|<(script|style)\b.*?<\/\1>/gis;
@@ -82,3 +87,17 @@ export const plainText = (paragraphs: Paragraph[]) =>
         .trim(),
     )
     .join('\n');
+
+/** The first few lines of a long review, or nothing when it is short enough to show whole. */
+export function openingOf(paragraphs: Paragraph[]) {
+  const lines = plainText(paragraphs).split(/\n+/).map(tidySpaces);
+  const kept: string[] = [];
+  let room = OPENING_LENGTH;
+  for (const line of lines) {
+    if (room < LINE_LENGTH) return kept.join('\n');
+    const start = cutAtWord(line, room);
+    kept.push(start);
+    if (start !== line) return kept.join('\n');
+    room -= Math.max(line.length, LINE_LENGTH);
+  }
+}

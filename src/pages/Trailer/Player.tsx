@@ -24,7 +24,7 @@ export function Player({ hasArrived, onBack, ...frame }: Props) {
   useEffect(() => (hasArrived ? enterCinema() : undefined), [hasArrived]);
 
   return (
-    <SafeAreaView style={tw.style('flex-1', width > height && 'flex-row')}>
+    <SafeAreaView style={[tw`flex-1`, width > height && tw`flex-row`]}>
       <View style={tw`items-start p-1.5`}>
         <IconButton label="Back" icon="arrow-back" onPress={onBack} />
       </View>

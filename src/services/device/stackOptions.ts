@@ -1,0 +1,2 @@
+/** A phone keeps the screens beneath as they were. */
+export const keepScreensBeneath = {};
