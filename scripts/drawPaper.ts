@@ -78,7 +78,7 @@ const torn =
 /** Light and dark flecks together, so that one tile serves light and dark paper. */
 const grain: Painter = (x, y) => {
   const fleck = speckle(x, y) - 0.5;
-  return fleck > 0 ? [255, 255, 255, fleck * 0.085] : [0, 0, 0, -fleck * 0.2];
+  return fleck > 0 ? [255, 255, 255, fleck * 0.085] : [0, 0, 0, -fleck * 0.16];
 };
 
 function write(name: string, width: number, height: number, painter: Painter) {

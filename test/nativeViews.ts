@@ -1,5 +1,8 @@
 // Stand-ins for the parts that need a phone's layout pass before they draw anything.
 import type { ReactNode, Ref } from 'react';
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

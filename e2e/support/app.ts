@@ -64,3 +64,12 @@ export const comeToRest = (page: Page) =>
       await new Promise(resolve => setTimeout(resolve, 250));
     }
   });
+
+export const TABS = ['Home', 'Search', 'Notebook', 'Settings'];
+
+export async function visitEveryTab(page: Page) {
+  for (const name of TABS) {
+    await tab(page, name).click();
+    await comeToRest(page);
+  }
+}

@@ -50,10 +50,10 @@ function particles(
 }
 
 const beam = (colour: string, angle: number, at: number) =>
-  `linear-gradient(${angle}deg, ${withAlpha(colour, 0)} ${at - 7}%, ${withAlpha(colour, 0.08)} ${at}%, ${withAlpha(colour, 0)} ${at + 7}%)`;
+  `linear-gradient(${angle}deg, ${withAlpha(colour, 0)} ${at - 7}%, ${withAlpha(colour, 0.055)} ${at}%, ${withAlpha(colour, 0)} ${at + 7}%)`;
 
 const cloud = (x: number, y: number, height: number) =>
-  `radial-gradient(42% ${height}% at ${x}% ${y}%, ${withAlpha('#C9D6C4', 0.1)} 0%, ${withAlpha('#C9D6C4', 0)} 100%)`;
+  `radial-gradient(42% ${height}% at ${x}% ${y}%, ${withAlpha('#C9D6C4', 0.08)} 0%, ${withAlpha('#C9D6C4', 0)} 100%)`;
 
 export const AIRS: Record<AirKind, () => [AirSheet, AirSheet]> = {
   dust: () => [
@@ -66,7 +66,7 @@ export const AIRS: Record<AirKind, () => [AirSheet, AirSheet]> = {
     {
       drift: 'fall',
       seconds: 140,
-      colour: withAlpha('#E8A93C', 0.4),
+      colour: withAlpha('#FFBE45', 0.55),
       path: particles(mote, scatter(24, 2), 1, 2.2),
     },
   ],
@@ -84,7 +84,7 @@ export const AIRS: Record<AirKind, () => [AirSheet, AirSheet]> = {
     {
       drift: 'fall',
       seconds: 9,
-      colour: withAlpha('#5E7C9E', 0.24),
+      colour: withAlpha('#FFFFFF', 0.5),
       path: particles(raindrop, scatter(44, 4), 16, 28),
     },
   ],
@@ -92,7 +92,7 @@ export const AIRS: Record<AirKind, () => [AirSheet, AirSheet]> = {
     {
       drift: 'fall',
       seconds: 36,
-      colour: withAlpha('#F4789B', 0.34),
+      colour: withAlpha('#FF7FA3', 0.34),
       path: particles(petal, scatter(16, 5), 14, 20),
     },
     {
@@ -124,7 +124,7 @@ export const AIRS: Record<AirKind, () => [AirSheet, AirSheet]> = {
     {
       drift: 'twinkle',
       seconds: 3.9,
-      colour: withAlpha('#A98BFF', 0.42),
+      colour: withAlpha('#B79FFF', 0.4),
       path: particles(star, scatter(16, 8), 3.5, 7),
     },
   ],

@@ -61,18 +61,18 @@ const RULINGS: Record<PaperKind, (mood: Mood) => Ruling> = {
     ],
   }),
   wideRuled: ({ accent }) => ({
-    patterns: [rows(withAlpha(accent, 0.13), 44)],
+    patterns: [rows(withAlpha(accent, 0.11), 44)],
   }),
   dotted: ({ accent }) => ({
     patterns: [
       {
-        image: `radial-gradient(circle at 50% 50%, ${withAlpha(accent, 0.2)} 1px, ${withAlpha(accent, 0)} 1.8px)`,
+        image: `radial-gradient(circle at 50% 50%, ${withAlpha(accent, 0.15)} 1.1px, ${withAlpha(accent, 0)} 1.8px)`,
         size: '20px 20px',
       },
     ],
   }),
   scratched: ({ ink }) => ({
-    marks: { path: SCRATCHES, colour: withAlpha(ink, 0.15) },
+    marks: { path: SCRATCHES, colour: withAlpha(ink, 0.11) },
   }),
   plain: () => ({}),
 };

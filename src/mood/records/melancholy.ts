@@ -46,8 +46,8 @@ export const melancholy: Mood = {
     },
     {
       shape: 'glow',
-      colour: '#7C93AD',
-      strength: 0.7,
+      colour: '#8FAAC9',
+      strength: 0.6,
       at: [110, 70],
       reach: [80, 90],
     },

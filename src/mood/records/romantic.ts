@@ -23,7 +23,7 @@ export const romantic: Mood = {
     {
       shape: 'glow',
       colour: '#FF9DB8',
-      strength: 1.1,
+      strength: 0.9,
       at: [0, 0],
       reach: [115, 55],
     },

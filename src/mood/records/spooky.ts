@@ -22,7 +22,7 @@ export const spooky: Mood = {
     {
       shape: 'glow',
       colour: '#5FD12B',
-      strength: 0.46,
+      strength: 0.42,
       at: [50, 100],
       reach: [110, 78],
     },
