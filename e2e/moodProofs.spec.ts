@@ -49,7 +49,7 @@ test.describe(() => {
     }) => {
       await openApp(page, { moodId: mood.id });
       await comeToRest(page);
-      const { ink, softInk, accent, danger } = paletteOf(mood);
+      const { ink, softInk, accentInk, danger } = paletteOf(mood);
 
       for (const phase of [0, 0.23, 0.47, 0.71, 0.95]) {
         await holdAir(page, phase);
@@ -57,7 +57,7 @@ test.describe(() => {
         for (const [role, colour] of Object.entries({
           ink,
           softInk,
-          accent,
+          accentInk,
           danger,
         })) {
           const { ratio, x, y } = worstContrast(colour, paper);

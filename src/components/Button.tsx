@@ -7,7 +7,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 const KINDS = {
   solid: { fill: 'accent', edge: 'accent', tone: 'onAccent' },
   outline: { fill: 'card', edge: 'accent', tone: 'accent' },
-  plain: { edge: 'clear', tone: 'accent' },
+  plain: { edge: 'clear', tone: 'accentInk' },
   danger: { fill: 'card', edge: 'danger', tone: 'danger' },
 } satisfies Record<string, SurfaceProps & { tone: Tone }>;
 

@@ -7,7 +7,7 @@ export function SectionHeading({ children }: { children: string }) {
       role="heading"
       aria-level={2}
       variant="heading"
-      tone="accent"
+      tone="accentInk"
       style={tw`pb-2 pt-5`}
     >
       {children}

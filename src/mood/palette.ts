@@ -40,15 +40,17 @@ export const paletteOf = memoize((mood: Mood) => {
     /** Translucent card, over the tab bar's blur. */
     veil: withAlpha(card, 0.92),
     ink: withAlpha(ink, 1),
-    softInk: mix(ink, background, 0.17),
+    softInk: mix(ink, background, 0.15),
     accent: withAlpha(accent, 1),
+    /** The accent, deepened for text on bare paper, where light and ruling cost contrast. */
+    accentInk: mix(accent, ink, 0.36),
     onAccent: dark ? withAlpha(background, 1) : card,
     accentTint: mix(card, accent, 0.14),
     rule: withAlpha(ink, 0.2),
     /** The edge of a control, which must stand out at 3:1. */
     outline: mix(ink, background, 0.38),
     skeleton: mix(card, ink, 0.1),
-    danger: mix(dark ? '#FF9C94' : '#9A0F14', ink, 0.08),
+    danger: mix(dark ? '#FF9C94' : '#AD0A12', ink, 0.3),
     focus: mix(accent, ink, 0.3),
     scrim: withAlpha(darkest, 0.55),
     /** The picker's backdrop: thin, so that the change shows through it. */

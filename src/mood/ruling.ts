@@ -54,10 +54,10 @@ const RULINGS: Record<PaperKind, (mood: Mood) => Ruling> = {
   }),
   grid: ({ ink }) => ({
     patterns: [
-      rows(withAlpha(ink, 0.04), 80),
-      columns(withAlpha(ink, 0.04), 80),
-      rows(withAlpha(ink, 0.045), 16),
-      columns(withAlpha(ink, 0.045), 16),
+      rows(withAlpha(ink, 0.03), 80),
+      columns(withAlpha(ink, 0.03), 80),
+      rows(withAlpha(ink, 0.04), 16),
+      columns(withAlpha(ink, 0.04), 16),
     ],
   }),
   wideRuled: ({ accent }) => ({

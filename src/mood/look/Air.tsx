@@ -83,7 +83,7 @@ const DRIFTS: Record<Drift, CSSStyle<ViewStyle>> = {
     { transform: [{ rotate: '0deg' }] },
     { transform: [{ rotate: '12deg' }] },
   ),
-  twinkle: toAndFro({ opacity: 1 }, { opacity: 0.2 }),
+  twinkle: toAndFro({ opacity: 1 }, { opacity: 0.35 }),
 };
 
 const styles = StyleSheet.create({

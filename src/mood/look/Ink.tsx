@@ -7,7 +7,7 @@ import { useLookOptions } from './useMood';
 
 export type Tone = Extract<
   Role,
-  'ink' | 'softInk' | 'accent' | 'onAccent' | 'danger'
+  'ink' | 'softInk' | 'accent' | 'accentInk' | 'onAccent' | 'danger'
 >;
 
 export interface InkProps extends TextProps {

@@ -28,7 +28,7 @@ export const cosy: Mood = {
     },
     {
       shape: 'glow',
-      colour: '#C98F4E',
+      colour: '#E8AE6A',
       strength: 0.8,
       at: [105, 100],
       reach: [110, 65],

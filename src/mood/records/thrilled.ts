@@ -16,7 +16,7 @@ export const thrilled: Mood = {
     {
       shape: 'glow',
       colour: '#2E86FF',
-      strength: 0.26,
+      strength: 0.14,
       at: [100, 0],
       reach: [80, 40],
     },
@@ -32,7 +32,7 @@ export const thrilled: Mood = {
     {
       shape: 'shaft',
       colour: '#2E86FF',
-      strength: 0.4,
+      strength: 0.36,
       angle: 112,
       from: 47,
       to: 64,

@@ -41,7 +41,12 @@ export function Masthead({ isRefreshing, onRefresh }: Props) {
       <View style={tw`flex-row items-center gap-1.5`}>
         <Touchable
           aria-label={SEARCH_PROMPT}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Search' })}
+          onPress={() =>
+            navigation.navigate('Tabs', {
+              screen: 'Search',
+              params: { startTyping: true },
+            })
+          }
           style={tw`flex-1`}
         >
           <Surface

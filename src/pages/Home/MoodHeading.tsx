@@ -9,7 +9,7 @@ export function MoodHeading() {
         role="heading"
         aria-level={2}
         variant="heading"
-        tone="accent"
+        tone="accentInk"
         words={({ voice }) => voice.heading}
       />
       <Spoken
