@@ -28,7 +28,7 @@ for (const scene of SCENES) {
       ).toEqual([]);
     });
 
-    test('clips nothing at 320 px wide, or with text at 200%', async ({
+    test('clips nothing at 320 px wide', async ({
       page,
       standIn,
     }, testInfo) => {
@@ -36,20 +36,31 @@ for (const scene of SCENES) {
       await showScene(scene, page, standIn);
       await page.screenshot({ path: testInfo.outputPath('narrow.png') });
       expect(await findClippedText(page)).toEqual([]);
+    });
 
-      await page.setViewportSize({ width: 390, height: 844 });
-      await page.addStyleTag({ content: 'html { font-size: 200% }' });
-      await comeToRest(page);
+    test('clips nothing with text at 200%', async ({
+      page,
+      standIn,
+    }, testInfo) => {
+      const browser = await page.context().newCDPSession(page);
+      await browser.send('Page.enable');
+      await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+      await showScene(scene, page, standIn);
       await page.screenshot({ path: testInfo.outputPath('large-text.png') });
+      await expect(page.locator('html')).toHaveCSS('font-size', '32px');
       expect(await findClippedText(page)).toEqual([]);
     });
   });
 }
 
-test('a wide window shows a centred page', async ({ page }) => {
-  await page.setViewportSize({ width: 1280, height: 800 });
+test('a window made wide shows a centred page', async ({ page }) => {
   await openApp(page);
-  const cover = (await filmCards(page).first().boundingBox())!;
+  await filmCards(page).first().waitFor();
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await comeToRest(page);
+
+  const cover = (await filmCards(page).first().locator('img').boundingBox())!;
+  expect(cover.width).toBeGreaterThan(480);
   expect(cover.width).toBeLessThan(560);
   expect(Math.abs(cover.x + cover.width / 2 - 640)).toBeLessThan(10);
 });

@@ -28,7 +28,8 @@ export const moodPicker = (page: Page) =>
 
 export async function openMoodPicker(page: Page) {
   await button(page, /^Change mood/).click();
-  await moodPicker(page).getByRole('button').click({ trial: true });
+  await moodPicker(page).waitFor();
+  await comeToRest(page);
 }
 
 export async function pickMood(page: Page, name: string) {

@@ -21,7 +21,7 @@ export const findSmallTargets = (page: Page) =>
         ),
     );
 
-/** Text that runs out of its box or off the side of the page. A deliberate ellipsis, or a row that scrolls, is neither. */
+/** Text that runs out of its box, or breaks in the middle of a word. A deliberate ellipsis, or a row that scrolls, is neither. */
 export const findClippedText = (page: Page) =>
   page.evaluate(() => {
     const faults: string[] = [];
@@ -34,10 +34,23 @@ export const findClippedText = (page: Page) =>
       )
         continue;
       const range = document.createRange();
+      const words =
+        text.firstChild instanceof Text
+          ? text.firstChild.data.matchAll(/\b[a-z]{2,12}\b/gi)
+          : [];
+      for (const { 0: word, index } of words) {
+        range.setStart(text.firstChild!, index);
+        range.setEnd(text.firstChild!, index + word.length);
+        const [first, ...rest] = range.getClientRects();
+        if (rest.some(part => part.top > first!.bottom - part.height / 2))
+          faults.push(`${word} is broken`);
+      }
+
+      // Spaces hang past the end of a line, so only a single line can be measured by its letters.
       range.selectNodeContents(text);
       const isCutOnPurpose = getComputedStyle(text).overflowX !== 'visible';
       const { left, right } = (
-        isCutOnPurpose ? text : range
+        isCutOnPurpose || range.getClientRects().length > 1 ? text : range
       ).getBoundingClientRect();
 
       for (let box: HTMLElement | null = text; box; box = box.parentElement) {

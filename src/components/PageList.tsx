@@ -22,6 +22,8 @@ interface Props<Item> extends Omit<
   footer?: React.ReactNode;
 }
 
+export const useGridColumns = () => (usePageFrame().hasLargeText ? 1 : 2);
+
 /** The width left for a card in one of `columns` columns. */
 export function useCellWidth(columns: number) {
   const { width } = usePageFrame();

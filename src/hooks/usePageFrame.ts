@@ -1,16 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { textScaleOf } from '@/mood/look/platformStyle';
 
 export const MAX_PAGE_WIDTH = 560;
 export const PAGE_MARGIN = 18;
+const LARGE_TEXT_SCALE = 1.4;
 
 /** Where a page's content may go: a centred column, clear of the system's bars and ours. */
 export function usePageFrame() {
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
 
@@ -21,6 +21,8 @@ export function usePageFrame() {
     width: frame.width - side * 2,
     side,
     top: insets.top,
+    /** Text is then too wide for narrow columns, whose words would break. */
+    hasLargeText: textScaleOf(frame) >= LARGE_TEXT_SCALE,
     bottom: tabBarHeight ?? insets.bottom,
   };
 }

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Suspense, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
 import tw from 'twrnc';
 import { Backdrop } from '@/mood/look/Backdrop';
 import { MoodScope } from '@/mood/look/MoodScope';
@@ -17,7 +16,7 @@ interface Props {
 export function Screen({ hasStillAir = false, children }: Props) {
   const isOnShow = useIsFocused();
   const offShowMood = useOffShowMood();
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
 
   return (
     <MoodScope heldIn={isOnShow ? undefined : offShowMood}>

@@ -15,11 +15,11 @@ import { Touchable } from '../Touchable';
 import { MoodOption } from './MoodOption';
 
 const QUESTION = 'How does tonight feel?';
-const COLUMNS = 3;
 
 export function MoodPicker() {
   const navigation = useNavigation();
-  const optionWidth = Math.floor((usePageFrame().width + 8) / COLUMNS);
+  const { width, hasLargeText } = usePageFrame();
+  const optionWidth = Math.floor((width + 8) / (hasLargeText ? 2 : 3));
 
   const showFilms = () => {
     changeSettings({ homeLayout: 'mood' });

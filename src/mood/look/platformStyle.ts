@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from 'react-native';
+import type { ScaledSize, TextStyle, ViewStyle } from 'react-native';
 import type { Pattern } from '../ruling';
 
 export const backgroundStyle = (patterns: Pattern[]): ViewStyle => ({
@@ -13,6 +13,8 @@ export const textSizeStyle = (
   fontSize: number,
   lineHeight: number,
 ): TextStyle => ({ fontSize, lineHeight });
+
+export const textScaleOf = ({ fontScale }: ScaledSize) => fontScale;
 
 /** The navigator takes a screen that is not on show off a phone's display. */
 export const offShowStyle: ViewStyle = {};

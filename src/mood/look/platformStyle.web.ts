@@ -13,6 +13,12 @@ export const textSizeStyle = (fontSize: number, lineHeight: number) => ({
   lineHeight: `${lineHeight / ROOT_FONT_SIZE}rem`,
 });
 
+const TEXT_SCALE =
+  parseFloat(getComputedStyle(document.documentElement).fontSize) /
+  ROOT_FONT_SIZE;
+
+export const textScaleOf = () => TEXT_SCALE;
+
 /** Not painted and not focusable, yet keeping its layout and scroll position. */
 export const offShowStyle = { visibility: 'hidden' };
 

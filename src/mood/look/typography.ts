@@ -23,7 +23,7 @@ const PRINTED = {
   badge: { ...textSizeStyle(12, 16), fontWeight: '600' },
   stamp: {
     ...textSizeStyle(11, 16),
-    letterSpacing: 1,
+    letterSpacing: 0.6,
     textTransform: 'uppercase',
   },
 } satisfies Record<string, TextStyle>;

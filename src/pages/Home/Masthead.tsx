@@ -22,7 +22,7 @@ interface Props {
 
 export function Masthead({ isRefreshing, onRefresh }: Props) {
   const navigation = useNavigation();
-  const { width } = usePageFrame();
+  const { width, hasLargeText } = usePageFrame();
 
   return (
     <>
@@ -34,7 +34,7 @@ export function Masthead({ isRefreshing, onRefresh }: Props) {
           role="heading"
           variant={width < NARROW_PAGE ? 'hand' : 'heading'}
           words={({ voice }) => voice.greeting}
-          frameStyle={tw`min-h-17 shrink grow basis-32`}
+          frameStyle={tw.style('min-h-17', hasLargeText ? 'w-full' : 'flex-1')}
         />
         <MoodChip />
       </View>

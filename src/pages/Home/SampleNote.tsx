@@ -7,7 +7,7 @@ export function SampleNote() {
 
   return (
     <Ink variant="caption" tone="softInk" style={tw`px-4 pt-1.5 italic`}>
-      Sample films. Add a TMDB token for the rest.
+      Sample films, until a TMDB token is set
     </Ink>
   );
 }

@@ -4,6 +4,7 @@ import tw from 'twrnc';
 import { FilmPicture } from '@/components/FilmPicture';
 import { Touchable } from '@/components/Touchable';
 import { useOpenFilm } from '@/hooks/useOpenFilm';
+import { usePageFrame } from '@/hooks/usePageFrame';
 import { Cutout } from '@/mood/look/Cutout';
 import { Ink } from '@/mood/look/Ink';
 import { Surface } from '@/mood/look/Surface';
@@ -15,8 +16,8 @@ import { genreNames } from '@/utils/genreNames';
 import { ticketOutline } from './ticketOutline';
 
 const HEIGHT = 116;
-const STUB_WIDTH = 82;
-const POSTER_WIDTH = 62;
+const STUB_WIDTH = 74;
+const POSTER_WIDTH = 60;
 
 export function TicketCard({
   film,
@@ -26,6 +27,7 @@ export function TicketCard({
   width: number;
 }) {
   const open = useOpenFilm(film);
+  const { hasLargeText } = usePageFrame();
   // It grows past HEIGHT only with large text.
   const [height, setHeight] = useState(HEIGHT);
   const rotate = `${tiltOf(filmKey(film)) / 2.5}deg`;
@@ -47,14 +49,16 @@ export function TicketCard({
         path={ticketOutline(width, height, width - STUB_WIDTH)}
         fill="card"
       />
-      <View style={tw`ml-4 mr-3`}>
-        <FilmPicture
-          path={film.posterPath}
-          kind="poster"
-          width={POSTER_WIDTH}
-        />
-      </View>
-      <View style={tw`flex-1 gap-0.5 py-2 pr-2`}>
+      {!hasLargeText && (
+        <View style={tw`-mr-1 ml-4`}>
+          <FilmPicture
+            path={film.posterPath}
+            kind="poster"
+            width={POSTER_WIDTH}
+          />
+        </View>
+      )}
+      <View style={tw`flex-1 gap-0.5 py-2 pl-4 pr-1`}>
         <Ink variant="stamp" tone="softInk">
           {['Admit one', film.year].filter(Boolean).join(' · ')}
         </Ink>
@@ -65,7 +69,7 @@ export function TicketCard({
           {genreNames(film.genreIds).slice(0, 2).join(', ')}
         </Ink>
       </View>
-      <View style={[tw`items-center pr-1`, { width: STUB_WIDTH }]}>
+      <View style={[tw`items-center`, { width: STUB_WIDTH }]}>
         <Ink variant="title" tone="accent">
           {film.rating > 0 ? formatRating(film.rating) : '★'}
         </Ink>

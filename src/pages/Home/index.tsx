@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { FailureNote } from '@/components/FailureNote';
-import { PageList, useCellWidth } from '@/components/PageList';
+import { PageList, useCellWidth, useGridColumns } from '@/components/PageList';
 import { useFilmList } from '@/hooks/useFilmList';
 import { useMood } from '@/mood/look/useMood';
 import { useSettings } from '@/store/settings';
@@ -22,9 +22,9 @@ import { SampleNote } from './SampleNote';
 import { TicketCard } from './TicketCard';
 
 const LAYOUTS = {
-  magazine: { Card: ArticleCard, columns: 2, hasCover: true },
-  ticket: { Card: TicketCard, columns: 1, hasCover: false },
-  mood: { Card: ArticleCard, columns: 2, hasCover: false },
+  magazine: { Card: ArticleCard, isGrid: true, hasCover: true },
+  ticket: { Card: TicketCard, isGrid: false, hasCover: false },
+  mood: { Card: ArticleCard, isGrid: true, hasCover: false },
 };
 
 export function Home() {
@@ -35,7 +35,9 @@ export function Home() {
   const scroller = useRef<FlashListRef<MovieSummary[]>>(null);
   useScrollToTop(scroller);
 
-  const { Card, columns, hasCover } = LAYOUTS[layout];
+  const { Card, isGrid, hasCover } = LAYOUTS[layout];
+  const gridColumns = useGridColumns();
+  const columns = isGrid ? gridColumns : 1;
   const width = useCellWidth(columns);
   const cover = hasCover ? list.films[0] : undefined;
   const hasFilms = list.films.length > 0;
@@ -46,7 +48,7 @@ export function Home() {
       // Rows, not `numColumns`: FlashList keeps a grid's row heights after that changes.
       data={chunk(cover ? list.films.slice(1) : list.films, columns)}
       keyExtractor={row => row.map(filmKey).join()}
-      getItemType={() => columns}
+      getItemType={() => (isGrid ? 'grid' : 'ticket')}
       renderItem={({ item: row }) => (
         <View style={tw`flex-row items-start justify-between`}>
           {row.map((film, column) => (
