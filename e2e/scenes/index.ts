@@ -3,10 +3,15 @@ import type { Settings } from '@/store/settings';
 import { comeToRest, openApp } from '../support/app';
 import type { StandIn } from '../standIn';
 import { discoveryScenes } from './discovery';
+import { editorScenes } from './editor';
 import { homeScenes } from './home';
 import type { Scene } from './types';
 
-export const SCENES: Scene[] = [...homeScenes, ...discoveryScenes];
+export const SCENES: Scene[] = [
+  ...homeScenes,
+  ...discoveryScenes,
+  ...editorScenes,
+];
 
 export async function showScene(
   scene: Scene,

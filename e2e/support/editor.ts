@@ -116,3 +116,59 @@ export function colourAt({ width, data }: PNG, [x, y]: Spot) {
   const start = (Math.floor(y * zoom) * width + Math.floor(x * zoom)) * 4;
   return [...data.subarray(start, start + 3)];
 }
+
+/** From the next page load on, counts React's commits while an action runs. */
+export async function countRenders(page: Page) {
+  await page.addInitScript(`
+    window.commits = 0;
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      inject: () => 1,
+      onCommitFiberRoot: () => window.commits++,
+    };`);
+  return async (act: () => Promise<unknown>) => {
+    await page.evaluate('window.commits = 0');
+    await act();
+    return page.evaluate<number>('window.commits');
+  };
+}
+
+/** From the editor of a new poster, whose way back is through the film's page. */
+export async function leaveToTabs(page: Page) {
+  await button(page, 'Back').click();
+  await button(page, 'Make a poster').waitFor();
+  await button(page, 'Back').click();
+}
+
+export const posterCards = (page: Page) =>
+  page.getByRole('button', { name: /, poster$/ });
+
+export async function showMyPosters(page: Page) {
+  await tab(page, 'Notebook').click();
+  await tab(page, 'My posters').click();
+}
+
+export async function reopenPoster(page: Page) {
+  await showMyPosters(page);
+  await posterCards(page).first().click();
+  await posterCanvas(page).waitFor();
+}
+
+/** Uses every tool, as the acceptance check for poster creation does. */
+export async function makeWholePoster(page: Page) {
+  await radio(page, 'Backdrop 2').click();
+  await expect(radio(page, 'Backdrop 2')).toBeChecked();
+  await tab(page, 'Filters').click();
+  await radio(page, 'Thrilled').click();
+  await addText(page, 'Friday night');
+  await tab(page, 'Draw').click();
+  await radio(page, 'Yellow').click();
+  await touchDrag(page, [
+    [
+      [70, 128],
+      [290, 122],
+    ],
+  ]);
+  for (const name of ['Clapperboard', 'Popcorn', 'Tickets'])
+    await addSticker(page, name);
+}

@@ -1,6 +1,11 @@
 import { pathToFileURL as mockFileUrl } from 'node:url';
 
 jest.mock('@shopify/react-native-skia', () => jest.requireActual('./skia'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-media-library', () => ({
+  requestPermissionsAsync: jest.fn(),
+  Asset: { create: jest.fn() },
+}));
 
 // Jest turns every asset into the number 1, but Skia needs the fonts themselves.
 function mockFont(folder: string, name: string) {

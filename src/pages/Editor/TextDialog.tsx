@@ -40,6 +40,7 @@ function addText(text: string) {
 /** A stray tap outside keeps what was typed. Only Cancel throws it away. */
 export function TextDialog({ layer, onClose }: Props) {
   const [typed, setTyped] = useState(layer?.text ?? '');
+  const [hasHadFocus, setHasHadFocus] = useState(false);
   const text = tidyPosterText(typed);
   const excess = countCharacters(text) - MAX_TEXT_LENGTH;
   const isChanged = text !== (layer?.text ?? '');
@@ -75,6 +76,11 @@ export function TextDialog({ layer, onClose }: Props) {
         multiline
         textAlignVertical="top"
         value={typed}
+        // A browser would put the caret before the words.
+        selection={
+          hasHadFocus ? undefined : { start: typed.length, end: typed.length }
+        }
+        onFocus={() => setHasHadFocus(true)}
         onChangeText={setTyped}
         error={
           excess > 0

@@ -15,6 +15,8 @@ export function openScreen(view: HTMLElement, width: number): Screen {
   element.width = Math.round(width * devicePixelRatio);
   element.height = heightAt(element.width);
   element.style.cssText = 'width: 100%; height: 100%';
+  // A tap can put a button or a dialog under the finger, which its click would then press.
+  element.addEventListener('touchend', event => event.preventDefault());
   view.append(element);
 
   const handle = CanvasKit.GetWebGLContext(element);

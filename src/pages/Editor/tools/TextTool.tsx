@@ -47,7 +47,7 @@ export function TextTool({ onWrite }: Props) {
           <IconButton
             label="Edit text"
             icon="create-outline"
-            tone="accent"
+            tone="accentInk"
             onPress={() => onWrite(text)}
           />
         )}
