@@ -14,7 +14,8 @@ it('finds a title and opens it', async () => {
   fireEvent.press(
     await screen.findByRole('button', { name: /^Film 42, 1999/ }),
   );
-  expect(await screen.findByText('The story of film 42.')).toBeOnTheScreen();
+  await screen.findByText('First Actor');
+  expect(screen.getByText('The story of film 42.')).toBeOnTheScreen();
 });
 
 it('asks for a second character, then says when nothing matches', async () => {

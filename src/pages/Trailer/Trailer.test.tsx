@@ -23,7 +23,7 @@ beforeEach(() => jest.clearAllMocks());
 
 const press = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole('button', { name }));
-const webView = () => screen.getByTestId('WebView');
+const webView = () => screen.getByLabelText('Trailer player');
 const tell = (data: string) =>
   fireEvent(webView(), 'message', { nativeEvent: { data } });
 
@@ -51,7 +51,7 @@ it('turns to landscape once it has arrived, and back on leaving', async () => {
 
   await press('Back');
   expect(lockAsync).toHaveBeenLastCalledWith(OrientationLock.PORTRAIT_UP);
-  expect(screen.queryByTestId('WebView')).toBeNull();
+  expect(screen.queryByLabelText('Trailer player')).toBeNull();
 });
 
 it("sends the player's links to the browser, and no other kind of address", async () => {

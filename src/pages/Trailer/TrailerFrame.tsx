@@ -31,6 +31,7 @@ export function TrailerFrame({
 
   return (
     <WebView
+      aria-label="Trailer player"
       source={{ html, baseUrl: APP_ORIGIN }}
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={staysInFrame}
