@@ -19,6 +19,7 @@ const phone = (platform, testMatch) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: [
     '<rootDir>/test/setup.ts',
+    '<rootDir>/test/queryTimers.ts',
     '<rootDir>/test/nativeViews.ts',
     '<rootDir>/test/device/setup.ts',
     '<rootDir>/test/poster/setup.ts',

@@ -15,17 +15,13 @@ export function Cast({ cast }: Pick<MovieDetail, 'cast'>) {
           <View
             key={place}
             role="listitem"
-            style={tw`flex-row items-baseline gap-4`}
+            style={tw`flex-row flex-wrap items-baseline justify-between gap-x-4`}
           >
-            <Ink variant="label" style={tw`flex-1`}>
+            <Ink variant="label" style={tw`shrink`}>
               {name}
             </Ink>
             {character !== '' && (
-              <Ink
-                variant="caption"
-                tone="softInk"
-                style={tw`flex-1 text-right`}
-              >
+              <Ink variant="caption" tone="softInk" style={tw`shrink`}>
                 {character}
               </Ink>
             )}

@@ -17,7 +17,7 @@ interface Props {
 
 /** The backdrop, and the poster taped over its edge beside the facts. */
 export function Heading({ film, detail }: Props) {
-  const { width } = usePageFrame();
+  const { width, hasLargeText } = usePageFrame();
   const posterWidth = Math.round(width * POSTER_SHARE);
   const facts = factsLine(film, detail?.runtime);
   const genres =
@@ -32,7 +32,7 @@ export function Heading({ film, detail }: Props) {
           width={width + PAGE_MARGIN * 2}
         />
       </View>
-      <View style={tw`flex-row items-start gap-4`}>
+      <View style={[tw`items-start gap-x-4`, !hasLargeText && tw`flex-row`]}>
         <Card
           tilt={-2}
           tape={['topLeft', 'bottomRight']}
@@ -45,7 +45,7 @@ export function Heading({ film, detail }: Props) {
             width={posterWidth}
           />
         </Card>
-        <View style={tw`flex-1 gap-1 pt-3`}>
+        <View style={tw`max-w-full shrink gap-1 pt-3`}>
           <Ink role="heading" variant="title">
             {film.title}
           </Ink>

@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
-import { View } from 'react-native';
-import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import tw from 'twrnc';
 import { IconButton } from '@/components/IconButton';
 import { Surface } from '@/mood/look/Surface';
@@ -19,7 +19,7 @@ interface Props extends Omit<TrailerFrameProps, 'autoplay'> {
 /** Fills the screen. Back sits beside the picture, since YouTube allows nothing on top of it. */
 export function Player({ hasArrived, onBack, ...frame }: Props) {
   const autoplay = useSettings(settings => settings.autoplayTrailer);
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => (hasArrived ? enterCinema() : undefined), [hasArrived]);
 
