@@ -1,11 +1,10 @@
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import tw from 'twrnc';
 import { CatalogueProvider } from '@/hooks/CatalogueProvider';
 import { useLookReady } from '@/hooks/useLookReady';
 import { useSystemReduceMotion } from '@/hooks/useSystemReduceMotion';
@@ -14,6 +13,10 @@ import { findMood } from '@/mood/moods';
 import { Router } from '@/router';
 import { createCatalogue } from '@/services/catalogue/createCatalogue';
 import type { Catalogue } from '@/services/catalogue/types';
+import {
+  GestureHandlerRootView,
+  KeyboardProvider,
+} from '@/services/device/inputViews';
 import { enableRoleKeys } from '@/services/device/keyboardAccess';
 import { useOverlays } from '@/store/overlays';
 import { useSettings } from '@/store/settings';
@@ -30,7 +33,7 @@ export function App(props: { catalogue?: Catalogue }) {
   }, [isReady]);
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={tw`flex-1`}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <CatalogueProvider catalogue={catalogue}>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Dialog as PaperDialog, ThemeProvider } from 'react-native-paper';
 import tw from 'twrnc';
 import { usePaperTheme } from '@/hooks/usePaperTheme';
 import { Ink } from '@/mood/look/Ink';
+import { KeyboardAvoidingView } from '@/services/device/inputViews';
 
 interface Props {
   title: string;

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, type ReactNode } from 'react';
 import { View } from 'react-native';
 import tw from 'twrnc';
-import { useHasBeenIdle } from '@/hooks/useHasBeenIdle';
+import { useHasWaited } from '@/hooks/useHasWaited';
 import { useSystemBars } from '@/hooks/useSystemBars';
 import { useLookOptions } from '@/mood/look/useMood';
 import { inertProps } from '@/services/device/keyboardAccess';
@@ -18,6 +18,9 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const Detail = deferred('Detail');
 const Editor = deferred('Editor');
+/** Long enough for the first cards to be drawn, and too short for a first tap. */
+const START_UP_MS = 700;
+
 const Overlays = deferred('Overlays');
 const Trailer = deferred('Trailer');
 
@@ -89,10 +92,10 @@ function UnderSheet({ children }: { children: ReactNode }) {
   );
 }
 
-/** Mounting them when idle also fetches the other screens ahead of the first tap. */
+/** Mounting them after start-up also fetches the other screens ahead of the first tap. */
 function OverlaysWhenNeeded() {
   const isWanted = useOverlays(({ sheet, notice }) => Boolean(sheet ?? notice));
-  const hasBeenIdle = useHasBeenIdle();
+  const hasStarted = useHasWaited(START_UP_MS);
 
-  return <Suspense>{(isWanted || hasBeenIdle) && <Overlays />}</Suspense>;
+  return <Suspense>{(isWanted || hasStarted) && <Overlays />}</Suspense>;
 }

@@ -6,6 +6,7 @@ import { FailureNote } from '@/components/FailureNote';
 import { LoadingLine } from '@/components/LoadingLine';
 import { useCellWidth } from '@/components/PageList';
 import type { useFilmList } from '@/hooks/useFilmList';
+import { useHasWaited } from '@/hooks/useHasWaited';
 import { Card } from '@/mood/look/Card';
 import { Ink } from '@/mood/look/Ink';
 import { Surface } from '@/mood/look/Surface';
@@ -13,6 +14,9 @@ import { tiltOf } from '@/mood/tilt';
 
 /** Past this many films the note at the top is out of sight, so it is repeated here. */
 const ONE_SCREEN_OF_FILMS = 6;
+
+/** Cached cards come within this time, and blanks should not flash before them. */
+const CACHE_READ_MS = 200;
 
 interface Props {
   list: ReturnType<typeof useFilmList>;
@@ -48,6 +52,7 @@ export function ListEnd({ list, columns }: Props) {
 
 function BlankCards({ columns }: { columns: number }) {
   const width = useCellWidth(columns);
+  if (!useHasWaited(CACHE_READ_MS)) return null;
 
   return (
     <>

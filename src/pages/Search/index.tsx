@@ -7,7 +7,6 @@ import {
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import tw from 'twrnc';
 import { IconButton } from '@/components/IconButton';
 import { PageHeader } from '@/components/PageHeader';
@@ -18,6 +17,7 @@ import { rememberQuery } from '@/store/recentQueries';
 import type { MovieSummary } from '@/types/film';
 import type { TabRoutes } from '@/types/routes';
 import { filmKey } from '@/utils/filmKey';
+import { KeyboardAvoidingView } from '@/services/device/inputViews';
 import { Outcome } from './Outcome';
 import { RecentQueries } from './RecentQueries';
 import { ResultCard } from './ResultCard';

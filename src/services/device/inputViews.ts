@@ -1,0 +1,5 @@
+export { GestureHandlerRootView } from 'react-native-gesture-handler';
+export {
+  KeyboardAvoidingView,
+  KeyboardProvider,
+} from 'react-native-keyboard-controller';
