@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const BUNDLE_ID = 'app.movietrailerbrowser';
+const BRAND = './src/assets/brand';
 
 /** The default mood's paper. Native code shows it before any mood is known. */
 const PAPER = '#F6ECD6';
@@ -9,6 +10,7 @@ const config: ExpoConfig = {
   name: 'Movie Trailer Browser',
   slug: 'movie-trailer-browser',
   version: '1.0.0',
+  icon: `${BRAND}/icon.png`,
   // The trailer lifts this while it plays.
   orientation: 'portrait',
   // The mood decides between light and dark, never the phone.
@@ -25,6 +27,10 @@ const config: ExpoConfig = {
   },
   android: {
     package: BUNDLE_ID,
+    adaptiveIcon: {
+      foregroundImage: `${BRAND}/adaptive-icon.png`,
+      backgroundColor: '#FFC53D',
+    },
     // Libraries and Expo's template ask for these. The app only ever adds a photo.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
@@ -33,7 +39,7 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: `${BRAND}/favicon.png` },
   plugins: [
     // Without scenes, an app built with Xcode 27 crashes at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
@@ -50,7 +56,10 @@ const config: ExpoConfig = {
     ],
     // With contrast enforced, Android paints its own scrim over the mood.
     ['expo-navigation-bar', { enforceContrast: false }],
-    ['expo-splash-screen', { backgroundColor: PAPER }],
+    [
+      'expo-splash-screen',
+      { image: `${BRAND}/splash.png`, imageWidth: 160, backgroundColor: PAPER },
+    ],
     './plugins/withWholeWords',
   ],
   experiments: { reactCompiler: true },

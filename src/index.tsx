@@ -6,10 +6,12 @@ import {
 } from 'react-native-safe-area-context';
 import tw from 'twrnc';
 import { CatalogueProvider } from '@/hooks/CatalogueProvider';
+import { useLaunchChores, type Phase } from '@/hooks/useLaunchChores';
 import { useLookReady } from '@/hooks/useLookReady';
 import { useSystemReduceMotion } from '@/hooks/useSystemReduceMotion';
 import { MoodProvider } from '@/mood/look/MoodProvider';
 import { findMood } from '@/mood/moods';
+import { Standby } from '@/pages/Standby';
 import { Router } from '@/router';
 import { createCatalogue } from '@/services/catalogue/createCatalogue';
 import type { Catalogue } from '@/services/catalogue/types';
@@ -25,27 +27,40 @@ void preventAutoHideAsync();
 
 export function App(props: { catalogue?: Catalogue }) {
   const [catalogue] = useState(() => props.catalogue ?? createCatalogue());
-  const isReady = useLookReady();
+  const phase = useLaunchChores();
 
   useEffect(enableRoleKeys, []);
-  useEffect(() => {
-    if (isReady) hideSplash();
-  }, [isReady]);
 
   return (
     <GestureHandlerRootView style={tw`flex-1`}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <CatalogueProvider catalogue={catalogue}>
-            {isReady && (
-              <SavedMood>
-                <Router />
-              </SavedMood>
-            )}
-          </CatalogueProvider>
+          {/* A wipe, or another tab, changes the settings: each phase reads them anew. */}
+          <Stage key={phase} phase={phase} catalogue={catalogue} />
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+function Stage({ phase, catalogue }: { phase: Phase; catalogue: Catalogue }) {
+  const isReady = useLookReady() && phase !== 'launching';
+
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <SavedMood>
+      {phase === 'ready' ? (
+        <CatalogueProvider catalogue={catalogue}>
+          <Router />
+        </CatalogueProvider>
+      ) : (
+        <Standby reason={phase} />
+      )}
+    </SavedMood>
   );
 }
 

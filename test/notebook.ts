@@ -1,3 +1,5 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import { notebook } from '@/services/notebook/database';
 import type { PosterDraft, PosterPictures } from '@/services/notebook/posters';
 import { newId } from '@/utils/newId';
 
@@ -34,3 +36,11 @@ export const somePictures = (
   thumbnail: bytesOf(thumbnail),
   base: { bytes: bytesOf(base), isOriginal: base.includes('original') },
 });
+
+/** Puts a notebook file on the disk, as an earlier or later version of the app left it. */
+export async function placeNotebook(sql: string) {
+  await notebook.erase();
+  const file = await openDatabaseAsync('notebook.db');
+  await file.execAsync(sql);
+  await file.closeAsync();
+}

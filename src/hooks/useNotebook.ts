@@ -1,13 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-/** The notebook is on the device: it needs no network, and only our own changes age it. */
-export const notebookQuery = (...key: unknown[]) =>
-  ({
-    queryKey: ['notebook', ...key],
-    networkMode: 'always',
-    staleTime: Infinity,
-    retry: false,
-  }) as const;
+const NOTEBOOK = 'notebook';
+
+/** The notebook is on the device, so only our own changes age it. */
+export const notebookQuery = (...key: string[]) => ({
+  queryKey: [NOTEBOOK, ...key],
+  staleTime: Infinity,
+});
 
 /** Runs a change to the notebook, and resolves once every list on show has it. */
 export function useNotebookChange<Args extends unknown[], Result>(
@@ -16,7 +15,10 @@ export function useNotebookChange<Args extends unknown[], Result>(
   const queryClient = useQueryClient();
   return async (...args: Args) => {
     const result = await change(...args);
-    await queryClient.invalidateQueries({ queryKey: ['notebook'] });
+    const queries = { queryKey: [NOTEBOOK] };
+    // A first read that is still under way would otherwise pass for fresh.
+    await queryClient.cancelQueries(queries);
+    await queryClient.invalidateQueries(queries);
     return result;
   };
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Suspense, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import tw from 'twrnc';
+import { CrashBoundary } from '@/components/CrashBoundary';
 import { Backdrop } from '@/mood/look/Backdrop';
 import { MoodScope } from '@/mood/look/MoodScope';
 import { offShowStyle } from '@/mood/look/platformStyle';
@@ -26,7 +27,9 @@ export function Screen({ hasStillAir = false, children }: Props) {
           height={height}
           isStill={hasStillAir || !isOnShow}
         />
-        <Suspense>{children}</Suspense>
+        <CrashBoundary>
+          <Suspense>{children}</Suspense>
+        </CrashBoundary>
       </View>
     </MoodScope>
   );

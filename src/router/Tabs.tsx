@@ -15,6 +15,7 @@ const TABS: TabEntry[] = (
   [
     { name: 'Home', icon: 'home', component: Home },
     { name: 'Search', icon: 'search', component: deferred('Search') },
+    { name: 'Notebook', icon: 'book', component: deferred('Notebook') },
     { name: 'Settings', icon: 'options', component: deferred('Settings') },
   ] as const
 ).map(tab => ({ ...tab, blurTarget: createRef<View>() }));

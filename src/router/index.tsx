@@ -4,6 +4,7 @@ import { Suspense, type ReactNode } from 'react';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { useHasWaited } from '@/hooks/useHasWaited';
+import { useNotebookUpkeep } from '@/hooks/useNotebookUpkeep';
 import { useSystemBars } from '@/hooks/useSystemBars';
 import { useLookOptions } from '@/mood/look/useMood';
 import { inertProps } from '@/services/device/keyboardAccess';
@@ -16,12 +17,15 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+const About = deferred('About');
+const ContentChoice = deferred('ContentChoice');
 const Detail = deferred('Detail');
 const Editor = deferred('Editor');
 /** Long enough for the first cards to be drawn, and too short for a first tap. */
 const START_UP_MS = 700;
 
 const Overlays = deferred('Overlays');
+const Scrapbook = deferred('Scrapbook');
 const Trailer = deferred('Trailer');
 
 /** Navigators paint nothing, so only the mood's paper ever shows. */
@@ -35,6 +39,8 @@ const CLEAR_THEME = {
 };
 
 export function Router() {
+  useNotebookUpkeep();
+
   return (
     <NavigationContainer theme={CLEAR_THEME} documentTitle={{ enabled: false }}>
       <UnderSheet>
@@ -59,11 +65,12 @@ function Screens() {
       }}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen
-        name="Detail"
-        component={Detail}
-        layout={({ children }) => <Screen>{children}</Screen>}
-      />
+      <Stack.Group screenLayout={({ children }) => <Screen>{children}</Screen>}>
+        <Stack.Screen name="Detail" component={Detail} />
+        <Stack.Screen name="Scrapbook" component={Scrapbook} />
+        <Stack.Screen name="ContentChoice" component={ContentChoice} />
+        <Stack.Screen name="About" component={About} />
+      </Stack.Group>
       <Stack.Screen
         name="Trailer"
         component={Trailer}

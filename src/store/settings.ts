@@ -1,12 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
+import once from 'lodash/once';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { HAND_FONT_IDS } from '@/constants/fonts';
 import { DEFAULT_MOOD, findMood } from '@/mood/moods';
+import { nearestLanguage, nearestRegion } from '@/utils/contentLocale';
 
-const [phoneLocale] = getLocales();
+/** Slow in a browser, so it is asked only when nothing is stored. */
+const phoneLocale = once(() => getLocales()[0]);
 
 /** Each field falls back alone, so one damaged setting never resets the others. */
 const settingsSchema = z.object({
@@ -19,8 +22,8 @@ const settingsSchema = z.object({
   handFont: z.enum(HAND_FONT_IDS).catch('caveat'),
   reduceMotion: z.boolean().catch(false),
   autoplayTrailer: z.boolean().catch(true),
-  region: z.string().catch(phoneLocale.regionCode ?? 'US'),
-  language: z.string().catch(phoneLocale.languageTag),
+  region: z.string().regex(/^[A-Z]{2}$/).catch(() => nearestRegion(phoneLocale())),
+  language: z.string().regex(/^[a-z]{2}-[A-Z]{2}$/).catch(() => nearestLanguage(phoneLocale())),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -29,7 +32,8 @@ const readSettings = (stored: unknown) =>
   settingsSchema.parse({ ...Object(stored) });
 
 export const useSettings = create<Settings>()(
-  persist(() => readSettings({}), {
+  // No screen shows before `merge` has run, so this locale is never used.
+  persist(() => readSettings({ region: 'US', language: 'en-US' }), {
     name: 'settings',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),

@@ -2,6 +2,9 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MovieSummary } from './film';
 
+export type NotebookSection = 'films' | 'posters';
+export type ContentSetting = 'region' | 'language';
+
 export type TabRoutes = {
   Home: undefined;
   Search: { startTyping: true } | undefined;
@@ -15,6 +18,8 @@ export type StackRoutes = {
   Detail: { film: MovieSummary };
   Trailer: { film: MovieSummary };
   Editor: { film: MovieSummary } | { posterId: string };
+  Scrapbook: { section: NotebookSection };
+  ContentChoice: { setting: ContentSetting };
   About: undefined;
 };
 

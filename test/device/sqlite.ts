@@ -6,7 +6,7 @@ import { beforeChange, DISK } from './disk';
 // Stands in for expo-sqlite, with real SQLite on real files.
 
 const FOLDER = join(DISK, 'SQLite');
-const open = new Map<Database, string>();
+const open = new Set<{ name: string; database: Database }>();
 
 export const databasePath = (name: string) => join(FOLDER, name);
 
@@ -14,44 +14,60 @@ export const databasePath = (name: string) => join(FOLDER, name);
 const bind = (values: unknown[]) =>
   (values.length === 1 ? values[0] : values) as BindValues;
 
-export async function openDatabaseAsync(name: string) {
+function openFile(name: string) {
   mkdirSync(FOLDER, { recursive: true });
-  const database = new Database(databasePath(name));
-  open.set(database, name);
+  return new Database(databasePath(name));
+}
+
+export async function openDatabaseAsync(name: string) {
+  const file = { name, database: openFile(name) };
+  open.add(file);
   return {
     execAsync: async (sql: string) => {
       beforeChange();
-      database.exec(sql);
+      // No test cuts the power, and waiting for the disk is most of the time taken.
+      if (sql.startsWith('BEGIN'))
+        file.database.exec('PRAGMA synchronous = OFF');
+      file.database.exec(sql);
     },
     runAsync: async (sql: string, ...values: unknown[]) => {
       beforeChange();
-      const { changes, lastInsertRowid } = database.run(sql, bind(values));
+      const { changes, lastInsertRowid } = file.database.run(sql, bind(values));
       return { changes, lastInsertRowId: Number(lastInsertRowid) };
     },
     getAllAsync: async (sql: string, ...values: unknown[]) =>
-      database.all(sql, bind(values)),
+      file.database.all(sql, bind(values)),
     getFirstAsync: async (sql: string, ...values: unknown[]) =>
-      database.get(sql, bind(values)),
-    closeAsync: async () => close(database),
+      file.database.get(sql, bind(values)),
+    closeAsync: async () => {
+      if (open.delete(file)) file.database.close();
+    },
   };
 }
 
 export async function deleteDatabaseAsync(name: string) {
-  if ([...open.values()].includes(name)) throw new Error(`${name} is open`);
+  if ([...open].some(file => file.name === name))
+    throw new Error(`${name} is open`);
   beforeChange();
   rmSync(databasePath(name));
 }
 
-function close(database: Database) {
-  if (open.delete(database)) database.close();
+export function closeDatabases() {
+  for (const { database } of open) database.close();
+  open.clear();
 }
 
-/** What the end of the process does: an unfinished transaction is lost. */
-export const closeDatabases = () => [...open.keys()].forEach(close);
+/** What a relaunch does to the files: only what was committed is left. */
+export function reopenDatabases() {
+  for (const file of open) {
+    file.database.close();
+    file.database = openFile(file.name);
+  }
+}
 
 /** Leaves the tables, since the app's connections outlive a test. */
 export function emptyDatabases() {
-  for (const database of open.keys()) {
+  for (const { database } of open) {
     const tables = database.all(
       "SELECT name FROM sqlite_schema WHERE type = 'table'",
     );

@@ -1,5 +1,7 @@
 import { Page } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
+import { DataSection } from './DataSection';
+import { FilmsSection } from './FilmsSection';
 import { LookSection } from './LookSection';
 
 export function Settings() {
@@ -7,6 +9,8 @@ export function Settings() {
     <Page>
       <PageHeader title="Settings" />
       <LookSection />
+      <FilmsSection />
+      <DataSection />
     </Page>
   );
 }

@@ -28,3 +28,10 @@ export async function listFiles() {
     .list()
     .map(file => file.name);
 }
+
+/** Takes the last exported poster too, which waits in the cache folder. */
+export async function deleteAllFiles() {
+  for (const each of [folder(), new Directory(Paths.cache, 'exports')]) {
+    if (each.exists) each.delete();
+  }
+}

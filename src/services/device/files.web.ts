@@ -42,3 +42,7 @@ export async function listFiles() {
   for await (const name of (await folder()).keys()) names.push(name);
   return names;
 }
+
+export async function deleteAllFiles() {
+  await Promise.all((await listFiles()).map(deleteFile));
+}
