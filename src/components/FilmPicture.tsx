@@ -7,6 +7,8 @@ export const HEIGHT_PER_WIDTH = { poster: 3 / 2, backdrop: 9 / 16 };
 
 interface Props {
   path: string | null;
+  /** The notebook's own copy, which is shown in its place. */
+  copy?: string | null;
   kind: keyof typeof HEIGHT_PER_WIDTH;
   width: number;
   height?: number;
@@ -16,6 +18,7 @@ interface Props {
 /** A catalogue picture, fetched at the size shown. */
 export function FilmPicture({
   path,
+  copy,
   kind,
   width,
   height = Math.round(width * HEIGHT_PER_WIDTH[kind]),
@@ -25,7 +28,7 @@ export function FilmPicture({
     path && pictureUri(path, kind, PixelRatio.getPixelSizeForLayoutSize(width));
 
   return (
-    <Picture uri={uri} width={width} height={height}>
+    <Picture uri={copy ?? uri} width={width} height={height}>
       {children}
     </Picture>
   );

@@ -22,8 +22,14 @@ const settingsSchema = z.object({
   handFont: z.enum(HAND_FONT_IDS).catch('caveat'),
   reduceMotion: z.boolean().catch(false),
   autoplayTrailer: z.boolean().catch(true),
-  region: z.string().regex(/^[A-Z]{2}$/).catch(() => nearestRegion(phoneLocale())),
-  language: z.string().regex(/^[a-z]{2}-[A-Z]{2}$/).catch(() => nearestLanguage(phoneLocale())),
+  region: z
+    .string()
+    .regex(/^[A-Z]{2}$/)
+    .catch(() => nearestRegion(phoneLocale())),
+  language: z
+    .string()
+    .regex(/^[a-z]{2}-[A-Z]{2}$/)
+    .catch(() => nearestLanguage(phoneLocale())),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

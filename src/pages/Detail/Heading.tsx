@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import tw from 'twrnc';
 import { FilmPicture } from '@/components/FilmPicture';
 import { PAGE_MARGIN, usePageFrame } from '@/hooks/usePageFrame';
+import { useSavedPicture } from '@/hooks/useSavedFilms';
 import { Card } from '@/mood/look/Card';
 import { Ink } from '@/mood/look/Ink';
 import type { MovieDetail, MovieSummary } from '@/types/film';
@@ -18,6 +19,7 @@ interface Props {
 /** The backdrop, and the poster taped over its edge beside the facts. */
 export function Heading({ film, detail }: Props) {
   const { width, hasLargeText } = usePageFrame();
+  const savedPicture = useSavedPicture(film);
   const posterWidth = Math.round(width * POSTER_SHARE);
   const facts = factsLine(film, detail?.runtime);
   const genres =
@@ -41,6 +43,7 @@ export function Heading({ film, detail }: Props) {
         >
           <FilmPicture
             path={film.posterPath}
+            copy={savedPicture}
             kind="poster"
             width={posterWidth}
           />

@@ -5,6 +5,10 @@ import { Button } from '@/components/Button';
 import { FailureNote } from '@/components/FailureNote';
 import { LoadingLine } from '@/components/LoadingLine';
 import { Page } from '@/components/Page';
+import {
+  SavedFilmNote,
+  SaveToNotebookButton,
+} from '@/components/SavedFilmControls';
 import { useFilmDetail } from '@/hooks/useFilmDetail';
 import { Ink } from '@/mood/look/Ink';
 import { isSampleFilm } from '@/services/catalogue/sourceOf';
@@ -39,6 +43,7 @@ export function Detail({ route, navigation }: StackPageProps<'Detail'>) {
       >
         <Heading film={film} detail={detail} />
         <View style={tw`mt-5 flex-row flex-wrap gap-2`}>
+          <SaveToNotebookButton film={film} />
           <Button
             label="Make a poster"
             icon="brush"
@@ -46,6 +51,7 @@ export function Detail({ route, navigation }: StackPageProps<'Detail'>) {
             style={tw`grow`}
           />
         </View>
+        <SavedFilmNote film={film} />
         {failure && (
           <FailureNote failure={failure} onRetry={retry} hasContent />
         )}
