@@ -9,7 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { Icon } from '@/mood/look/Icon';
 import { Ink } from '@/mood/look/Ink';
 import { Surface } from '@/mood/look/Surface';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from '@/services/device/inputViews';
 import { changeSettings, useSettings } from '@/store/settings';
 import type { StackPageProps } from '@/types/routes';
 import { CONTENT_SETTINGS, findChoices } from './contentSettings';
