@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '@/hooks/catalogue/useFailure';
 import { Icon } from '@/mood/look/Icon';
 import { Surface } from '@/mood/look/Surface';
 import { BLANK_PICTURE } from '@/mood/palette';
@@ -16,16 +17,18 @@ interface Props {
 
 /** A picture in the mood's light, or blank paper where there is none. */
 export function Picture({ uri, width, height, isUnlit, children }: Props) {
-  const [failedUri, setFailedUri] = useState<string | null>(null);
+  // A picture that failed is tried again when the network comes or goes.
+  const attempt = `${useIsOnline()} ${uri}`;
+  const [failedAttempt, setFailedAttempt] = useState<string>();
 
   return (
     <View style={[styles.frame, { width, height }]}>
-      {uri && uri !== failedUri ? (
+      {uri && attempt !== failedAttempt ? (
         <Image
           source={{ uri }}
           recyclingKey={uri}
           accessibilityLabel=""
-          onError={() => setFailedUri(uri)}
+          onError={() => setFailedAttempt(attempt)}
           style={StyleSheet.absoluteFill}
         />
       ) : (

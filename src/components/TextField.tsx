@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import tw from 'twrnc';
 import { Icon, type IconName } from '@/mood/look/Icon';
@@ -29,7 +29,8 @@ export function TextField({
 }: Props) {
   const mood = useMood();
   const { handFont } = useLookOptions();
-  const { ink, softInk, accent } = paletteOf(mood);
+  const { ink, softInk, accent, focus } = paletteOf(mood);
+  const [isFocused, setIsFocused] = useState(false);
   const remark = error ?? hint;
 
   return (
@@ -38,10 +39,13 @@ export function TextField({
       <Surface
         fill="card"
         edge={error ? 'danger' : 'outline'}
-        style={tw.style(
-          'flex-row items-center border',
-          icon ? 'rounded-3xl pl-4' : 'rounded-lg',
-        )}
+        style={[
+          tw.style(
+            'flex-row items-center border',
+            icon ? 'rounded-3xl pl-4' : 'rounded-lg',
+          ),
+          isFocused && [styles.ring, { outlineColor: focus }],
+        ]}
       >
         {icon && <Icon name={icon} size={18} tone="softInk" />}
         <TextInput
@@ -52,11 +56,18 @@ export function TextField({
           selectionColor={accent}
           cursorColor={accent}
           {...props}
+          onFocus={event => {
+            setIsFocused(true);
+            props.onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            props.onBlur?.(event);
+          }}
           style={[
             typographyOf(handFont).body,
             styles.input,
-            icon && tw`rounded-3xl`,
-            { color: ink },
+            { color: ink, outlineWidth: 0 },
             style,
           ]}
         />
@@ -82,6 +93,6 @@ const styles = StyleSheet.create({
     minHeight: 46,
     paddingHorizontal: 12,
     paddingVertical: 10,
-    borderRadius: 8,
   },
+  ring: { outlineStyle: 'solid', outlineWidth: 1.5 },
 });

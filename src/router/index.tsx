@@ -21,12 +21,12 @@ const About = deferred('About');
 const ContentChoice = deferred('ContentChoice');
 const Detail = deferred('Detail');
 const Editor = deferred('Editor');
-/** Long enough for the first cards to be drawn, and too short for a first tap. */
-const START_UP_MS = 700;
-
 const Overlays = deferred('Overlays');
 const Scrapbook = deferred('Scrapbook');
 const Trailer = deferred('Trailer');
+
+/** Long enough for the first cards to be drawn, and too short for a first tap. */
+const START_UP_MS = 700;
 
 /** Navigators paint nothing, so only the mood's paper ever shows. */
 const CLEAR_THEME = {

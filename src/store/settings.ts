@@ -1,15 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
-import once from 'lodash/once';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { HAND_FONT_IDS } from '@/constants/fonts';
 import { DEFAULT_MOOD, findMood } from '@/mood/moods';
+import { phoneLocale } from '@/services/device/phoneLocale';
 import { nearestLanguage, nearestRegion } from '@/utils/contentLocale';
-
-/** Slow in a browser, so it is asked only when nothing is stored. */
-const phoneLocale = once(() => getLocales()[0]);
 
 /** Each field falls back alone, so one damaged setting never resets the others. */
 const settingsSchema = z.object({
@@ -38,8 +34,7 @@ const readSettings = (stored: unknown) =>
   settingsSchema.parse({ ...Object(stored) });
 
 export const useSettings = create<Settings>()(
-  // No screen shows before `merge` has run, so this locale is never used.
-  persist(() => readSettings({ region: 'US', language: 'en-US' }), {
+  persist(() => readSettings({}), {
     name: 'settings',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
