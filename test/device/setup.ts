@@ -9,7 +9,6 @@ jest.mock('expo-sqlite', () => mockSqlite);
 jest.mock('expo-file-system', () => mockFileSystem);
 jest.mock('expo-network', () => mockNetwork);
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
-jest.mock('expo-media-library', () => ({}));
 jest.mock('expo-crypto', () => ({ getRandomValues: mockRandomFill }));
 
 beforeEach(() => {
