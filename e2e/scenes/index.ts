@@ -5,12 +5,14 @@ import type { StandIn } from '../standIn';
 import { discoveryScenes } from './discovery';
 import { editorScenes } from './editor';
 import { homeScenes } from './home';
+import { notebookScenes } from './notebook';
 import type { Scene } from './types';
 
 export const SCENES: Scene[] = [
   ...homeScenes,
   ...discoveryScenes,
   ...editorScenes,
+  ...notebookScenes,
 ];
 
 export async function showScene(

@@ -33,11 +33,25 @@ export type Settings = z.infer<typeof settingsSchema>;
 const readSettings = (stored: unknown) =>
   settingsSchema.parse({ ...Object(stored) });
 
+/** Text that is not JSON counts as none, or `persist` would skip `merge`. */
+async function readIfWhole(key: string) {
+  try {
+    const text = await AsyncStorage.getItem(key);
+    JSON.parse(text ?? '');
+    return text;
+  } catch {
+    return null;
+  }
+}
+
 export const useSettings = create<Settings>()(
   persist(() => readSettings({}), {
     name: 'settings',
     version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => ({
+      ...AsyncStorage,
+      getItem: readIfWhole,
+    })),
     merge: readSettings,
   }),
 );
