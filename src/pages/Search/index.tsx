@@ -13,10 +13,8 @@ import { PageHeader } from '@/components/PageHeader';
 import { PageList } from '@/components/PageList';
 import { TextField } from '@/components/TextField';
 import { MIN_QUERY_LENGTH, useFilmSearch } from '@/hooks/useFilmSearch';
-import { rememberQuery } from '@/store/recentQueries';
 import type { MovieSummary } from '@/types/film';
 import type { TabRoutes } from '@/types/routes';
-import { filmKey } from '@/utils/filmKey';
 import { KeyboardAvoidingView } from '@/services/device/inputViews';
 import { Outcome } from './Outcome';
 import { RecentQueries } from './RecentQueries';
@@ -24,6 +22,8 @@ import { ResultCard } from './ResultCard';
 import { useQueryMemory } from './useQueryMemory';
 
 const PROMPT = 'Find a film or series';
+/** Laid out during the wait, so that results only have to be written in. */
+const BLANKS = Array<null>(5).fill(null);
 
 export function Search() {
   const navigation = useNavigation();
@@ -31,7 +31,7 @@ export function Search() {
   const [typed, setTyped] = useState('');
   const search = useFilmSearch(typed);
   const field = useRef<TextInput>(null);
-  const scroller = useRef<FlashListRef<MovieSummary>>(null);
+  const scroller = useRef<FlashListRef<MovieSummary | null>>(null);
   useScrollToTop(scroller);
   useQueryMemory(typed, search.films.length > 0 ? search.query : '');
 
@@ -41,7 +41,6 @@ export function Search() {
 
   const open = (film: MovieSummary) => {
     Keyboard.dismiss();
-    rememberQuery(search.query);
     navigation.navigate('Detail', { film });
   };
   const clear = () => {
@@ -53,9 +52,9 @@ export function Search() {
     <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
       <PageList
         ref={scroller}
-        data={search.films}
-        keyExtractor={filmKey}
+        data={search.isLoading ? BLANKS : search.films}
         renderItem={({ item }) => <ResultCard film={item} onOpen={open} />}
+        drawDistance={100}
         onEndReached={search.loadMore}
         onScrollBeginDrag={Keyboard.dismiss}
         header={
