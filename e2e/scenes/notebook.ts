@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, tab } from '../support/app';
+import { button, filmCards, tab } from '../support/app';
 import {
   chooseFromMenu,
   fillNotebook,
@@ -53,9 +53,10 @@ export const notebookScenes: Scene[] = [
   {
     name: 'Detail, saved',
     reach: async page => {
-      await openFullNotebook(page, 2);
-      await button(page, new RegExp(`^${nameAt(1)}\\. `)).click();
-      await saveToggle(page).waitFor();
+      await filmCards(page).first().click();
+      await saveToggle(page).click();
+      await button(page, 'Add a note').waitFor();
+      await page.getByRole('status').waitFor({ state: 'hidden' });
       await page.getByRole('heading', { name: 'Cast' }).waitFor();
     },
   },
@@ -71,6 +72,19 @@ export const notebookScenes: Scene[] = [
     reach: async page => {
       await openFromSettings(page, 'Delete all my data');
       await page.getByRole('textbox').fill('DELETE');
+    },
+  },
+  {
+    name: 'Open in another tab',
+    reach: async page => {
+      const home = page.url();
+      await page.goto('/metadata.json');
+      const first = await page.context().newPage();
+      await first.goto(home);
+      await tab(first, 'Home').waitFor();
+      await page.goto(home);
+      await page.bringToFront();
+      await page.getByRole('alert').waitFor();
     },
   },
   {

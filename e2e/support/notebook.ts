@@ -79,7 +79,7 @@ export async function fillNotebook(page: Page, contents: Contents) {
   const home = page.url();
   await tab(page, 'Notebook').click();
   await page.getByRole('heading', { name: 'My posters' }).waitFor();
-  await page.goto(new URL('metadata.json', home).href);
+  await page.goto('/metadata.json');
   await page.evaluate(
     async ({ notebook, pictures, position }) => {
       const decode = (text: string) =>

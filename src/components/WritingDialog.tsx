@@ -65,6 +65,7 @@ export function WritingDialog({
         error={error ?? failure}
         onSubmitEditing={error || multiline ? undefined : confirm}
         autoFocus
+        selectTextOnFocus={!multiline}
         multiline={multiline}
         textAlignVertical={multiline ? 'top' : 'center'}
         style={multiline && tw`min-h-28`}
