@@ -143,13 +143,8 @@ export async function leaveToTabs(page: Page) {
 export const posterCards = (page: Page) =>
   page.getByRole('button', { name: /, poster$/ });
 
-export async function showMyPosters(page: Page) {
-  await tab(page, 'Notebook').click();
-  await tab(page, 'My posters').click();
-}
-
 export async function reopenPoster(page: Page) {
-  await showMyPosters(page);
+  await tab(page, 'Notebook').click();
   await posterCards(page).first().click();
   await posterCanvas(page).waitFor();
 }

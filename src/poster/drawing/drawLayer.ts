@@ -6,6 +6,7 @@ import {
   StrokeJoin,
   type SkCanvas,
 } from '@shopify/react-native-skia';
+import memoize from 'lodash/memoize';
 import type { Size } from '../geometry';
 import { STICKERS } from '../stickers';
 import { curvesOf } from '../strokes';
@@ -60,6 +61,9 @@ function drawStroke(canvas: SkCanvas, stroke: StrokeLayer) {
   });
 }
 
+/** Parsed once and kept: the sixteen stickers never change. */
+const outlineOf = memoize((path: string) => Skia.Path.MakeFromSVGString(path));
+
 function drawSticker(canvas: SkCanvas, stickerId: string) {
   const sticker = STICKERS.find(({ id }) => id === stickerId);
   canvas.translate(-STICKER_BOX / 2, -STICKER_BOX / 2);
@@ -67,7 +71,8 @@ function drawSticker(canvas: SkCanvas, stickerId: string) {
     const brush = own(Skia.Paint());
     const pen = roundPen(own);
     for (const { path, fill, stroke, strokeWidth } of sticker?.shapes ?? []) {
-      const outline = own(Skia.Path.MakeFromSVGString(path));
+      const outline = outlineOf(path);
+      if (!outline) continue;
       if (fill) {
         brush.setColor(Skia.Color(fill));
         canvas.drawPath(outline, brush);

@@ -6,6 +6,11 @@ import type { Screen } from './screen';
 
 export const ScreenView = View;
 
+/** A tap can put a button or a dialog under the finger, which its click would then press. */
+function preventClick(event: TouchEvent) {
+  if (event.cancelable) event.preventDefault();
+}
+
 /**
  * Skia's own view is no use here. It labels sRGB pixels as Display P3, so its
  * colours are not the export's, and it keeps every WebGL context that it makes.
@@ -15,8 +20,7 @@ export function openScreen(view: HTMLElement, width: number): Screen {
   element.width = Math.round(width * devicePixelRatio);
   element.height = heightAt(element.width);
   element.style.cssText = 'width: 100%; height: 100%';
-  // A tap can put a button or a dialog under the finger, which its click would then press.
-  element.addEventListener('touchend', event => event.preventDefault());
+  element.addEventListener('touchstart', preventClick, { passive: false });
   view.append(element);
 
   const handle = CanvasKit.GetWebGLContext(element);
