@@ -1,5 +1,5 @@
 import { SPECIAL, titleAt } from './standIn/titles';
-import { button, openApp } from './support/app';
+import { button, comeToRest, openApp } from './support/app';
 import { filmCard, openTitle, setOffline } from './support/discovery';
 import { expect, test } from './support/fixtures';
 
@@ -47,6 +47,20 @@ test('it opens with what the card knew, and catches up when the network returns'
 
   await setOffline(page, standIn, false);
   await expect(page.getByRole('listitem')).toHaveCount(10);
+});
+
+test("its poster is the card's copy, with no second download", async ({
+  page,
+  standIn,
+}) => {
+  await openApp(page);
+  await filmCard(page, FILM.name).click();
+  await page.getByRole('heading', { name: 'Cast' }).waitFor();
+  await comeToRest(page);
+  const sizes = standIn.requests
+    .map(url => url.pathname)
+    .filter(path => path.includes(`${FILM.id}poster`));
+  expect(new Set(sizes).size).toBe(1);
 });
 
 test('film 605 and series 605 stay two titles', async ({ page }) => {

@@ -25,21 +25,25 @@ interface Props {
   onRetry: () => void;
   /** Without any, being offline takes the whole page. */
   hasContent: boolean;
-  /** Heads the note in place of the cause, which moves beneath it. */
+  /** Heads the note in place of the cause, which moves beneath it unless it says the same. */
   title?: string;
 }
 
 export function FailureNote({ failure, onRetry, hasContent, title }: Props) {
   const [cause, advice] = WORDS[failure.kind];
+  const isOffline = failure.kind === 'offline';
   const retry = <Button label="Retry" onPress={onRetry} />;
 
-  if (failure.kind === 'offline' && !hasContent) {
+  if (isOffline && !hasContent) {
     return (
       <EmptyPrompt text="Connect to fill your notebook">{retry}</EmptyPrompt>
     );
   }
   return (
-    <PaperNote title={title ?? cause} message={title ? cause : advice}>
+    <PaperNote
+      title={title ?? cause}
+      message={title && !isOffline ? cause : advice}
+    >
       {retry}
     </PaperNote>
   );

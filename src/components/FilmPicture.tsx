@@ -12,6 +12,8 @@ interface Props {
   kind: keyof typeof HEIGHT_PER_WIDTH;
   width: number;
   height?: number;
+  /** Fetches the copy for this width instead, when that one is already cached. */
+  fetchWidth?: number;
   children?: ReactNode;
 }
 
@@ -22,10 +24,12 @@ export function FilmPicture({
   kind,
   width,
   height = Math.round(width * HEIGHT_PER_WIDTH[kind]),
+  fetchWidth = width,
   children,
 }: Props) {
   const uri =
-    path && pictureUri(path, kind, PixelRatio.getPixelSizeForLayoutSize(width));
+    path &&
+    pictureUri(path, kind, PixelRatio.getPixelSizeForLayoutSize(fetchWidth));
 
   return (
     <Picture uri={copy ?? uri} width={width} height={height}>

@@ -47,10 +47,7 @@ describe('paging', () => {
     for (let asks = 0; asks < 4; asks++) await list.use('loadMore');
 
     expect(list.ids()).toEqual(range(1, 51));
-    expect(list.now()).toMatchObject({
-      isComplete: true,
-      isLoadingMore: false,
-    });
+    expect(list.now()).toMatchObject({ isComplete: true });
     expect(catalogue.list).toHaveBeenCalledTimes(3);
   });
 
@@ -142,6 +139,15 @@ describe('pulling to refresh', () => {
     await list.use('refresh');
     expect(list.ids()).toEqual([99]);
     expect(catalogue.list).toHaveBeenCalledTimes(1);
+  });
+
+  it('is not undone by a scroll that began on the old list', async () => {
+    const list = await open();
+    const { holdOrder } = list.now();
+    catalogue.list.mockResolvedValueOnce(page([99]));
+    await list.use('refresh');
+    act(holdOrder);
+    expect(list.ids()).toEqual([99]);
   });
 
   it('loses nothing when it fails', async () => {

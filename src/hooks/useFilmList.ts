@@ -45,7 +45,6 @@ export function useFilmList(list: FilmList) {
     films,
     failure: isOffline && films.length > 0 ? OFFLINE : paging.failure,
     isLoading: paging.isLoading,
-    isLoadingMore: paging.isLoadingMore,
     isRefreshing: refreshing.isPending,
     isComplete: paging.isComplete,
     loadMore: () => paging.loadAfter(films.length),

@@ -6,7 +6,7 @@ import { withoutRepeats } from './usePaging';
 export function useSteadyOrder(latest: MovieSummary[], id: string) {
   const [held, setHeld] = useState<{
     id: string;
-    source: MovieSummary[];
+    source?: MovieSummary[];
     films: MovieSummary[];
   }>();
 
@@ -19,7 +19,8 @@ export function useSteadyOrder(latest: MovieSummary[], id: string) {
 
   return {
     films: held?.id === id ? held.films : latest,
-    hold: () => setHeld(now => now ?? { id, source: latest, films: latest }),
+    // The next render fills it in: a scroll handler may still know an older list.
+    hold: () => setHeld(now => now ?? { id, films: [] }),
     release: () => setHeld(undefined),
   };
 }

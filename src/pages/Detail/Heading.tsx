@@ -10,6 +10,8 @@ import { genreNames } from '@/utils/genreNames';
 import { factsLine } from './facts';
 
 const POSTER_SHARE = 0.3;
+/** A grid card's poster is this wide. Using its copy shows it at once, and offline. */
+const GRID_POSTER_SHARE = 0.44;
 
 interface Props {
   film: MovieSummary;
@@ -46,6 +48,7 @@ export function Heading({ film, detail }: Props) {
             copy={savedPicture}
             kind="poster"
             width={posterWidth}
+            fetchWidth={width * GRID_POSTER_SHARE}
           />
         </Card>
         <View style={tw`max-w-full shrink gap-1 pt-3`}>
