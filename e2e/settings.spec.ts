@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { cosy } from '@/mood/records/cosy';
 import { titleAt } from './standIn/titles';
 import { button, filmCards, openApp, tab } from './support/app';
+import { crashRegionPage } from './support/crash';
 import { searchField, searchFor } from './support/discovery';
 import { expect, test } from './support/fixtures';
 import { fillNotebook, storedText } from './support/notebook';
@@ -88,24 +89,9 @@ test("the default layout is Home's own switcher", async ({ page }) => {
 
 test('a crashed page has a way back, and a log that About hands over', async ({
   page,
-  errors,
 }) => {
   await openApp(page);
-  await tab(page, 'Settings').click();
-  await button(page, /^Region/).waitFor();
-  const normalize = await page.evaluateHandle(() => {
-    const original = String.prototype.normalize;
-    Reflect.set(String.prototype, 'normalize', () => {
-      throw new RangeError('rosebud');
-    });
-    return original;
-  });
-  await button(page, /^Region/).click();
-  await expect(page.getByRole('alert')).toContainText('could not be shown');
-  await normalize.evaluate(original =>
-    Reflect.set(String.prototype, 'normalize', original),
-  );
-  expect(errors.splice(0).join()).toContain('rosebud');
+  await crashRegionPage(page, 'rosebud');
 
   await button(page, 'Back').click();
   await button(page, 'About').click();

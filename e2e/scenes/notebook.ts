@@ -6,6 +6,7 @@ import {
   nameAt,
   saveToggle,
 } from '../support/notebook';
+import { crashRegionPage } from '../support/crash';
 import type { Scene } from './types';
 
 async function openFullNotebook(page: Page, films: number) {
@@ -61,6 +62,20 @@ export const notebookScenes: Scene[] = [
     },
   },
   {
+    name: 'Settings',
+    reach: async page => {
+      await tab(page, 'Settings').click();
+      await page.getByRole('radio', { name: 'Caveat' }).waitFor();
+    },
+  },
+  {
+    name: 'Settings, further down',
+    reach: async page => {
+      await tab(page, 'Settings').click();
+      await button(page, 'About').scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'Settings, region',
     reach: async page => {
       await openFromSettings(page, /^Region/);
@@ -87,6 +102,7 @@ export const notebookScenes: Scene[] = [
       await page.getByRole('alert').waitFor();
     },
   },
+  { name: 'A crashed page', reach: page => crashRegionPage(page, 'Torn') },
   {
     name: 'About',
     reach: async page => {

@@ -42,6 +42,8 @@ export function TrailerFrame({
       onError={fail}
       onContentProcessDidTerminate={fail}
       onRenderProcessGone={fail}
+      // YouTube's cookies would otherwise pile up, beyond the reach of a wipe.
+      incognito
       allowsInlineMediaPlayback
       mediaPlaybackRequiresUserAction={false}
       scrollEnabled={false}

@@ -5,9 +5,21 @@ export class NotebookError extends Error {
   override name = 'NotebookError';
 }
 
-/** How SQLite, Android, iOS and browsers each say it. */
-const OUT_OF_SPACE =
-  /disk is full|ENOSPC|no space|out of space|enough space|quota/i;
+/** Each cause, as SQLite, Android, iOS and browsers word it. */
+const CAUSES: [wording: RegExp, explanation: string][] = [
+  [
+    /disk is full|ENOSPC|no space|out of space|enough space|quota/i,
+    'This device is out of space. Free some, then try again.',
+  ],
+  [
+    /not a database|malformed/i,
+    'The notebook’s file is damaged, and has been left as it is. Restore a backup, or start again with “Delete all my data” in Settings.',
+  ],
+  [
+    /not secure|Invalid VFS state|AccessHandle/i,
+    'The browser is keeping the app from its storage. Reload the page, on localhost or over HTTPS.',
+  ],
+];
 
 /** The cause of a failure to read or change the notebook, and what to do next. */
 export function explainFailure(error: unknown) {
@@ -15,8 +27,9 @@ export function explainFailure(error: unknown) {
   if (error instanceof NewerDatabaseError) {
     return 'This notebook was made by a newer version of the app, and has been left as it is. Update the app to open it.';
   }
-  if (OUT_OF_SPACE.test(String(error))) {
-    return 'This device is out of space. Free some, then try again.';
-  }
-  return 'The storage on this device did not answer. Nothing was changed, so try again.';
+  const cause = CAUSES.find(([wording]) => wording.test(String(error)));
+  return (
+    cause?.[1] ??
+    'The storage on this device did not answer. Nothing was changed, so try again.'
+  );
 }

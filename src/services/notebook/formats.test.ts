@@ -1,8 +1,9 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { databasePath } from '@test/device/sqlite';
 import { aDraft, bytesOf, placeNotebook, somePictures } from '@test/notebook';
 import { STICKERS } from '@/poster/stickers';
 import { listFiles, writeFile } from '@/services/device/files';
+import { notebook } from './database';
 import { explainFailure } from './failures';
 import { sweepStrayPictures } from './pictures';
 import { listPosters, loadPoster, savePoster } from './posters';
@@ -95,4 +96,15 @@ it('leaves a notebook from a newer version untouched, and says why', async () =>
   }
   expect(readFileSync(databasePath('notebook.db'))).toEqual(file);
   expect(await listFiles()).toHaveLength(PICTURES.length + 1);
+});
+
+it('leaves a file that is no database untouched, until it is erased', async () => {
+  const scribble = 'Not a database. '.repeat(99);
+  await notebook.erase();
+  writeFileSync(databasePath('notebook.db'), scribble);
+  expect(await sweepStrayPictures().catch(explainFailure)).toMatch('damaged');
+  expect(readFileSync(databasePath('notebook.db'), 'utf8')).toBe(scribble);
+  expect(await listFiles()).toHaveLength(PICTURES.length + 1);
+  await notebook.erase();
+  expect(await listPosters(0, 1)).toEqual([]);
 });
