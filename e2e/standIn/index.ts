@@ -4,7 +4,7 @@ import { answerApi, refusal, type Shelf } from './api';
 import { drawPicture } from './pictures';
 import { answerVideoSite } from './player';
 
-export const STAND_IN_TOKEN = 'stand-in-token';
+const STAND_IN_TOKEN = 'stand-in-token';
 
 const API_HOST = 'api.themoviedb.org';
 const PICTURE_HOST = 'image.tmdb.org';
