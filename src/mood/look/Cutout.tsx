@@ -9,11 +9,17 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 /** A shape of any outline, laid over its parent, whose colour follows the fade. */
 export function Cutout({ path, fill }: { path: string; fill: Role }) {
   const blend = useLookContext(BlendContext);
-  const look = useAnimatedProps(() => ({ fill: blend.get().colours[fill] }));
+  // Through `color`, because react-native-svg ignores an animated `fill` in a browser.
+  const look = useAnimatedProps(() => ({ color: blend.get().colours[fill] }));
 
   return (
     <Svg aria-hidden width="100%" height="100%" style={styles.cutout}>
-      <AnimatedPath d={path} fillRule="evenodd" animatedProps={look} />
+      <AnimatedPath
+        d={path}
+        fill="currentColor"
+        fillRule="evenodd"
+        animatedProps={look}
+      />
     </Svg>
   );
 }
