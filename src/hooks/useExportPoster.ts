@@ -32,9 +32,14 @@ const atMost = (ms: number, work: Promise<void>) =>
     void work.then(resolve).then(() => clearTimeout(timer));
   });
 
-/** Drawing holds up the thread, so the progress note must reach the screen first. */
-const nextPaint = () =>
-  new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
+const nextFrame = () => new Promise(resolve => requestAnimationFrame(resolve));
+
+/** Drawing holds up the thread, so the progress note must render and reach the screen first. */
+async function letProgressShow() {
+  await nextFrame();
+  await nextFrame();
+  await new Promise(resolve => setTimeout(resolve));
+}
 
 export function useExportPoster({ kit, pictures }: Sitting, name: string) {
   const [progress, setProgress] = useState<string | null>(null);
@@ -60,7 +65,7 @@ export function useExportPoster({ kit, pictures }: Sitting, name: string) {
       await atMost(ORIGINAL_WAIT_MS, pictures.fetchOriginal(picture));
     }
     setProgress('Drawing your poster…');
-    await nextPaint();
+    await letProgressShow();
     const isSoft = picture !== null && !pictures.copyOf(picture)?.isOriginal;
     const png = renderExport(design, pictures.imageOf(picture), kit);
     setProgress(null);

@@ -26,7 +26,7 @@ interface Props {
 
 export function Tools({ sitting, onWrite }: Props) {
   const tool = useOpenPoster(state => state.tool);
-  const { side } = usePageFrame();
+  const { side, hasLargeText } = usePageFrame();
 
   return (
     <>
@@ -35,7 +35,7 @@ export function Tools({ sitting, onWrite }: Props) {
         role="tabpanel"
         aria-label={tool}
         alwaysBounceVertical={false}
-        style={styles.panel}
+        style={[styles.panel, hasLargeText && styles.tallPanel]}
         contentContainerStyle={[
           tw`grow justify-center`,
           { paddingHorizontal: side - 8 },
@@ -55,4 +55,5 @@ export function Tools({ sitting, onWrite }: Props) {
 const styles = StyleSheet.create({
   // One height for every tool, so that the canvas never jumps.
   panel: { flexGrow: 0, flexShrink: 0, height: 144 },
+  tallPanel: { height: '30%' },
 });
