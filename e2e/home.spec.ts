@@ -116,3 +116,12 @@ for (const [label, list] of [
     await expect(filmCards(page).first()).toContainText(titleAt(list, 0).name);
   });
 }
+
+test('the other screens arrive by themselves after a failed download', async ({
+  page,
+}) => {
+  await page.route(/deferredParts/, route => route.abort(), { times: 1 });
+  await openApp(page);
+  await tab(page, 'Settings').click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});

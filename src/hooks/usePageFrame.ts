@@ -17,12 +17,14 @@ export function usePageFrame() {
   const side =
     Math.max((frame.width - MAX_PAGE_WIDTH) / 2, insets.left, insets.right) +
     PAGE_MARGIN;
+  const textScale = textScaleOf(frame);
   return {
+    textScale,
     width: frame.width - side * 2,
     side,
     top: insets.top,
     /** Text is then too wide for narrow columns, whose words would break. */
-    hasLargeText: textScaleOf(frame) >= LARGE_TEXT_SCALE,
+    hasLargeText: textScale >= LARGE_TEXT_SCALE,
     bottom: tabBarHeight ?? insets.bottom,
   };
 }

@@ -3,6 +3,7 @@ import { Suspense, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import tw from 'twrnc';
 import { CrashBoundary } from '@/components/CrashBoundary';
+import { LoadingLine } from '@/components/LoadingLine';
 import { Backdrop } from '@/mood/look/Backdrop';
 import { MoodScope } from '@/mood/look/MoodScope';
 import { offShowStyle } from '@/mood/look/platformStyle';
@@ -28,7 +29,7 @@ export function Screen({ hasStillAir = false, children }: Props) {
           isStill={hasStillAir || !isOnShow}
         />
         <CrashBoundary>
-          <Suspense>{children}</Suspense>
+          <Suspense fallback={<LoadingLine />}>{children}</Suspense>
         </CrashBoundary>
       </View>
     </MoodScope>

@@ -3,7 +3,19 @@ import { use, type ComponentProps, type ComponentType } from 'react';
 
 type Parts = typeof import('./deferredParts');
 
-const loadParts = once(async () => import('./deferredParts'));
+const RETRY_MS = 2000;
+
+/** A browser that loses its network right after start-up gets the rest when that returns. */
+async function download(): Promise<Parts> {
+  try {
+    return await import('./deferredParts');
+  } catch {
+    await new Promise(resolve => setTimeout(resolve, RETRY_MS));
+    return download();
+  }
+}
+
+const loadParts = once(download);
 
 /**
  * Like `lazy`, but all parts share one promise. Once any has loaded, the others

@@ -4,8 +4,15 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 export const countCharacters = (text: string) =>
   [...splitGraphemes(text)].length;
 
-export const cutToCharacters = (text: string, limit: number) =>
-  [...splitGraphemes(text)].slice(0, limit).join('');
+export function cutToCharacters(text: string, limit: number) {
+  let cut = '';
+  let count = 0;
+  for (const character of splitGraphemes(text)) {
+    if (count++ >= limit) break;
+    cut += character;
+  }
+  return cut;
+}
 
 /** Trims, and closes every run of spaces and line breaks to one space. */
 export const tidySpaces = (text: string) => text.trim().replace(/\s+/g, ' ');

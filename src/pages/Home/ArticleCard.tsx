@@ -2,6 +2,7 @@ import { FilmPicture } from '@/components/FilmPicture';
 import { RatingBadge } from '@/components/RatingBadge';
 import { ScrapCard } from '@/components/ScrapCard';
 import { useOpenFilm } from '@/hooks/useOpenFilm';
+import { usePageFrame } from '@/hooks/usePageFrame';
 import type { MovieSummary } from '@/types/film';
 import { filmKey } from '@/utils/filmKey';
 import { filmLabel } from '@/utils/filmLabel';
@@ -15,6 +16,7 @@ export function ArticleCard({
   width: number;
 }) {
   const open = useOpenFilm(film);
+  const { textScale } = usePageFrame();
 
   return (
     <ScrapCard
@@ -22,7 +24,7 @@ export function ArticleCard({
       aria-label={filmLabel(film)}
       width={width}
       title={film.title}
-      note={taglineOf(film, width)}
+      note={taglineOf(film, width / textScale)}
       onPress={open}
       picture={pictureWidth => (
         <FilmPicture path={film.posterPath} kind="poster" width={pictureWidth}>

@@ -18,7 +18,8 @@ const BORDER = 9;
 export function CoverCard({ film }: { film: MovieSummary }) {
   const { detail } = useFilmDetail(film);
   const open = useOpenFilm(film);
-  const width = usePageFrame().width - BORDER * 2;
+  const page = usePageFrame();
+  const width = page.width - BORDER * 2;
 
   return (
     <Card
@@ -47,7 +48,7 @@ export function CoverCard({ film }: { film: MovieSummary }) {
           {film.title}
         </Ink>
         <Ink variant="hand" tone="accent" numberOfLines={2}>
-          {taglineOf(detail ?? film, width * 0.85)}
+          {taglineOf(detail ?? film, (width * 0.85) / page.textScale)}
         </Ink>
       </Touchable>
     </Card>

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { fitsGenres } from '@/mood/fitsGenres';
 import type { FilmRef, GenreRule, ListName, MovieSummary } from '@/types/film';
 import {
@@ -18,7 +19,11 @@ const pageOf = (films: MovieSummary[], page: number): FilmPage => ({
 const filmsIn = (list: ListName | GenreRule) =>
   typeof list === 'string'
     ? LISTS[list].map(toSummary)
-    : LISTS.popular.map(toSummary).filter(film => fitsGenres(film, list));
+    : sortBy(
+        LISTS.popular.map(toSummary).filter(film => fitsGenres(film, list)),
+        // So few titles fit several moods each. Leading with the closest keeps the moods apart.
+        film => film.genreIds.findIndex(id => list.genreIds.includes(id)),
+      );
 
 function findTitle({ mediaType, tmdbId }: FilmRef) {
   const found = TITLES.find(
