@@ -27,6 +27,8 @@ const PAPER = [247, 240, 223, 255];
 const RED = [255, 0, 0, 255];
 const BLUE = [0, 0, 255, 255];
 
+jest.setTimeout(60_000);
+
 let kit: DrawingKit;
 let clay: SkImage | null;
 

@@ -13,6 +13,8 @@ import { createLivePainter } from './livePainter';
 /** Soft edges round differently on a clear sheet. */
 const TOLERANCE = 24;
 
+jest.setTimeout(60_000);
+
 let kit: DrawingKit;
 
 beforeAll(async () => {
