@@ -49,7 +49,7 @@ export const aReview = (id: string, change: Partial<Review> = {}): Review => ({
   ...change,
 });
 
-export const aDetail = (
+const aDetail = (
   film: MovieSummary,
   change: Partial<MovieDetail> = {},
 ): MovieDetail => ({
@@ -119,5 +119,3 @@ export function createFakeCatalogue(
     },
   };
 }
-
-export type FakeCatalogue = ReturnType<typeof createFakeCatalogue>;

@@ -3,7 +3,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { useDeferredValue, type Ref } from 'react';
 import { RefreshControl, View } from 'react-native';
 import tw from 'twrnc';
 import { usePageFrame } from '@/hooks/usePageFrame';
@@ -11,7 +11,8 @@ import { FadesInView } from '@/mood/look/FadesInView';
 import { usePalette } from '@/mood/look/useMood';
 
 /** Half the gap between two columns. Every row, header and footer pads itself by this much. */
-export const CELL_PADDING = 8;
+const CELL_PADDING = 8;
+const DRAW_AHEAD = 250;
 
 interface Props<Item> extends Omit<
   FlashListProps<Item>,
@@ -40,6 +41,8 @@ export function PageList<Item>({
   ...props
 }: Props<Item>) {
   const { side, top, bottom } = usePageFrame();
+  // The first cards are painted before those below the fold are built.
+  const isFilled = useDeferredValue(Boolean(props.data?.length), false);
 
   return (
     <View style={[tw`flex-1`, { marginTop: top }]}>
@@ -47,7 +50,7 @@ export function PageList<Item>({
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReachedThreshold={2}
-        drawDistance={250}
+        drawDistance={isFilled ? DRAW_AHEAD : 0}
         {...props}
         renderItem={info => (
           <FadesInView style={cell}>{renderItem?.(info)}</FadesInView>

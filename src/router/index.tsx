@@ -26,7 +26,7 @@ const Scrapbook = deferred('Scrapbook');
 const Trailer = deferred('Trailer');
 
 /** Long enough for the first cards to be drawn, and too short for a first tap. */
-const START_UP_MS = 700;
+const START_UP_MS = 1200;
 
 /** Navigators paint nothing, so only the mood's paper ever shows. */
 const CLEAR_THEME = {

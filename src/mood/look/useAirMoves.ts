@@ -2,7 +2,7 @@ import debounce from 'lodash/debounce';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-export const AIR_RESTS_AFTER_MS = 30_000;
+const AIR_RESTS_AFTER_MS = 30_000;
 
 /** The air moves only while the app is in front and somebody is using it. */
 export function useAirMoves() {

@@ -11,7 +11,7 @@ import { blendPigments, pigmentsOf, weightsTowards } from '../blend';
 import { MOODS } from '../moods';
 import type { Mood } from '../types';
 
-export const FADE_MS = 250;
+const FADE_MS = 250;
 /** The fade starts one frame in, so that the first frame after a pick already shows it. */
 const FIRST_FRAME = 1 / 15;
 

@@ -16,7 +16,7 @@ import { tiltOf } from '@/mood/tilt';
 const ONE_SCREEN_OF_FILMS = 6;
 
 /** Cached cards come within this time, and blanks should not flash before them. */
-const CACHE_READ_MS = 200;
+const CACHE_READ_MS = 400;
 
 interface Props {
   list: ReturnType<typeof useFilmList>;
