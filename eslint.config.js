@@ -65,6 +65,8 @@ module.exports = defineConfig([
   expo,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
+    // `tw.style` and `fc.assert` are how those libraries are meant to be called.
+    rules: { 'import/no-named-as-default-member': 'off' },
     settings: { 'import/resolver': { typescript: true } },
   },
   {
@@ -77,10 +79,12 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-unused-vars': [
         'error',
-        { ignoreRestSiblings: true },
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
       ],
     },
   },
+  // Playwright reads a fixture's needs from its first parameter, so one with none has `{}` there.
+  { files: ['e2e/support/fixtures.ts'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: ['src/**'],
     ignores: TESTS,

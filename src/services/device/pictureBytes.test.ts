@@ -7,12 +7,10 @@ import { pictureBytes } from './pictureBytes';
 const ADDRESS = 'https://image.tmdb.org/t/p/w500/alien.jpg';
 
 const answerWith = (type: string, body: string) =>
-  jest
-    .spyOn(axios, 'get')
-    .mockResolvedValue({
-      data: bytesOf(body).buffer,
-      headers: { 'content-type': type },
-    });
+  jest.spyOn(axios, 'get').mockResolvedValue({
+    data: bytesOf(body).buffer,
+    headers: { 'content-type': type },
+  });
 
 it('downloads a picture as it is, within a time limit', async () => {
   const get = answerWith('image/jpeg', 'pixels');
