@@ -3,8 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 const BUNDLE_ID = 'app.movietrailerbrowser';
 const BRAND = './src/assets/brand';
 
-/** The default mood's paper. Native code shows it before any mood is known. */
-const PAPER = '#F6ECD6';
+/** The icon's ground. The splash shows before the saved mood is known, so it wears no mood's paper. */
+const BRAND_YELLOW = '#FFC53D';
 
 const config: ExpoConfig = {
   name: 'Movie Trailer Browser',
@@ -15,7 +15,6 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   // The mood decides between light and dark, never the phone.
   userInterfaceStyle: 'light',
-  backgroundColor: PAPER,
   ios: {
     bundleIdentifier: BUNDLE_ID,
     supportsTablet: true,
@@ -29,7 +28,7 @@ const config: ExpoConfig = {
     package: BUNDLE_ID,
     adaptiveIcon: {
       foregroundImage: `${BRAND}/adaptive-icon.png`,
-      backgroundColor: '#FFC53D',
+      backgroundColor: BRAND_YELLOW,
     },
     // Libraries and Expo's template ask for these. The app only ever adds a photo.
     blockedPermissions: [
@@ -58,7 +57,11 @@ const config: ExpoConfig = {
     ['expo-navigation-bar', { enforceContrast: false }],
     [
       'expo-splash-screen',
-      { image: `${BRAND}/splash.png`, imageWidth: 160, backgroundColor: PAPER },
+      {
+        image: `${BRAND}/splash.png`,
+        imageWidth: 160,
+        backgroundColor: BRAND_YELLOW,
+      },
     ],
     './plugins/withWholeWords',
   ],

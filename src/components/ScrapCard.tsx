@@ -7,6 +7,8 @@ import { tiltOf } from '@/mood/tilt';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const BORDER = 7;
+/** Wider cards lean less, or their corners would leave the column. */
+const FULL_TILT_WIDTH = 170;
 
 interface Props extends Pick<
   TouchableProps,
@@ -34,7 +36,11 @@ export function ScrapCard({
   ...press
 }: Props) {
   return (
-    <Card tilt={tiltOf(id)} tape={['top']} style={[tw`mb-2.5 mt-4`, { width }]}>
+    <Card
+      tilt={tiltOf(id) * Math.min(1, FULL_TILT_WIDTH / width)}
+      tape={['top']}
+      style={[tw`mb-2.5 mt-4`, { width }]}
+    >
       <Touchable aria-label={title} {...press} style={{ padding: BORDER }}>
         {picture(width - BORDER * 2)}
         <Ink variant="cardTitle" numberOfLines={2} style={tw`mt-2`}>
