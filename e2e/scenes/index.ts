@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import kebabCase from 'lodash/kebabCase';
+import type { Mood } from '@/mood/types';
 import type { Settings } from '@/store/settings';
 import { comeToRest, openApp } from '../support/app';
 import type { StandIn } from '../standIn';
@@ -14,6 +16,9 @@ export const SCENES: Scene[] = [
   ...editorScenes,
   ...notebookScenes,
 ];
+
+export const pictureOf = (scene: Scene, mood: Mood) =>
+  `build/scenes/${kebabCase(scene.name)}-${mood.id}.png`;
 
 export async function showScene(
   scene: Scene,
