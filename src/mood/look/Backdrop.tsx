@@ -1,5 +1,11 @@
 import { use } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import {
+  Image,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import grainTile from '@/assets/paper/grain.png';
@@ -7,7 +13,12 @@ import { lightOf } from '../light';
 import { rulingOf } from '../ruling';
 import type { Mood } from '../types';
 import { Air } from './Air';
-import { AirMovesContext, BlendContext, useLookContext } from './contexts';
+import {
+  AirMovesContext,
+  BlendContext,
+  StageContext,
+  useLookContext,
+} from './contexts';
 import { PerMood } from './PerMood';
 import { backgroundStyle, fadingLayerStyle } from './platformStyle';
 import { Surface } from './Surface';
@@ -22,13 +33,15 @@ interface Props {
 /** The page under everything: paper, light, ruling, air and grain. */
 export function Backdrop(props: Props) {
   const { paperTexture } = useLookOptions();
+  const canFade = useLookContext(StageContext).layers.length > 1;
+  const layerStyle = canFade && fadingLayerStyle;
 
   return (
     <Surface testID="paper" fill="paper" aria-hidden style={styles.backdrop}>
-      <PerMood style={StyleSheet.absoluteFill} layerStyle={fadingLayerStyle}>
+      <PerMood style={StyleSheet.absoluteFill} layerStyle={layerStyle}>
         {mood => <Room mood={mood} {...props} />}
       </PerMood>
-      {paperTexture && <Grain />}
+      {paperTexture && <Grain style={layerStyle} />}
     </Surface>
   );
 }
@@ -36,7 +49,7 @@ export function Backdrop(props: Props) {
 function Room({ mood, width, height, isStill }: Props & { mood: Mood }) {
   const { paperTexture } = useLookOptions();
   const isCurrent = useMood() === mood;
-  const motion = use(AirMovesContext) && !isStill ? 'running' : 'paused';
+  const motion = use(AirMovesContext) ? 'running' : 'paused';
   const { patterns = [], marks } = paperTexture ? rulingOf(mood) : {};
   const light = lightOf(mood).map(image => ({ image }));
 
@@ -59,7 +72,7 @@ function Room({ mood, width, height, isStill }: Props & { mood: Mood }) {
       )}
       <Air
         kind={mood.air}
-        motion={isCurrent ? motion : undefined}
+        motion={isCurrent && !isStill ? motion : undefined}
         width={width}
         height={height}
       />
@@ -67,14 +80,12 @@ function Room({ mood, width, height, isStill }: Props & { mood: Mood }) {
   );
 }
 
-function Grain() {
+function Grain({ style }: { style: StyleProp<ViewStyle> }) {
   const blend = useLookContext(BlendContext);
   const strength = useAnimatedStyle(() => ({ opacity: blend.get().grain }));
 
   return (
-    <Animated.View
-      style={[StyleSheet.absoluteFill, fadingLayerStyle, strength]}
-    >
+    <Animated.View style={[StyleSheet.absoluteFill, style, strength]}>
       <Image source={grainTile} resizeMode="repeat" style={styles.grain} />
     </Animated.View>
   );

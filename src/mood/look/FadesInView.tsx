@@ -3,9 +3,12 @@ import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { StageContext, useLookContext } from './contexts';
 import { MoodScope } from './MoodScope';
 
+/** The picker covers at least this much of the foot of the screen. */
+const UNDER_PICKER = 400;
+
 /**
- * Keeps its content out of the fade while it is scrolled out of view, so the
- * fade costs the same however much a page holds.
+ * Keeps its content out of the fade while it is scrolled away or under the
+ * picker, so the fade costs the same however much a page holds.
  */
 export function FadesInView({ children, ...props }: ViewProps) {
   const { mood, layers } = useLookContext(StageContext);
@@ -17,7 +20,7 @@ export function FadesInView({ children, ...props }: ViewProps) {
   useEffect(() => {
     if (!canFade) return;
     view.current?.measureInWindow((_x, y, _width, height) =>
-      setWasInView(y < window.height && y + height > 0),
+      setWasInView(y < window.height - UNDER_PICKER && y + height > 0),
     );
   });
 

@@ -6,7 +6,7 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { blendPigments, pigmentsOf, weightsTowards } from '../blend';
 import { MOODS } from '../moods';
 import type { Mood } from '../types';
@@ -28,24 +28,29 @@ export function useFade(mood: Mood, isInstant: boolean) {
   });
 
   useLayoutEffect(() => {
-    if (course.get().to === mood.id) return;
+    const { id } = mood;
     const settle = () => startTransition(() => setSettled(mood));
-    course.set({ from: blend.get().weights, to: mood.id });
-    progress.set(FIRST_FRAME);
-    progress.set(
-      withTiming(
-        1,
-        {
-          duration: FADE_MS,
-          easing: Easing.linear,
-          // Reanimated reads the system's setting only once, at start.
-          reduceMotion: isInstant ? ReduceMotion.Always : ReduceMotion.Never,
-        },
-        finished => {
-          if (finished) scheduleOnRN(settle);
-        },
-      ),
-    );
+
+    scheduleOnUI(() => {
+      'worklet';
+      if (course.get().to === id) return;
+      course.set({ from: blend.get().weights, to: id });
+      progress.set(FIRST_FRAME);
+      progress.set(
+        withTiming(
+          1,
+          {
+            duration: FADE_MS,
+            easing: Easing.linear,
+            // Reanimated reads the system's setting only once, at start.
+            reduceMotion: isInstant ? ReduceMotion.Always : ReduceMotion.Never,
+          },
+          finished => {
+            if (finished) scheduleOnRN(settle);
+          },
+        ),
+      );
+    });
   }, [mood, isInstant, blend, course, progress]);
 
   return { blend, settled };
