@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { SCENES, showScene } from './scenes';
 import { comeToRest, filmCards, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
