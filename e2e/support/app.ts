@@ -55,7 +55,9 @@ export const comeToRest = (page: Page) =>
     const isLoading = (image: HTMLImageElement) =>
       !image.complete &&
       image.checkVisibility({ visibilityProperty: true }) &&
-      image.getBoundingClientRect().top < innerHeight;
+      // One that is out of view may wait for ever.
+      image.getBoundingClientRect().top < innerHeight &&
+      image.getBoundingClientRect().bottom > 0;
     let before;
     while (
       before !== document.body.innerHTML ||
