@@ -135,27 +135,24 @@ test.describe('with a ready-made notebook', () => {
     await expect(page.getByRole('alert')).toContainText('a newer version');
     expect(await storedText(page)).toContain(nameAt(0));
   });
+});
 
-  test('a second tab waits for the first, then opens it', async ({
-    page,
-    context,
-  }) => {
-    await fillNotebook(page, { films: 1, posters: 0 });
-    await comeToRest(page);
-    const second = await context.newPage();
-    await second.goto('/');
-    await expect(second.getByRole('alert')).toContainText(
-      'open in another tab',
-    );
-    await expect(second.getByRole('tab')).toHaveCount(0);
+test('a second tab waits for the first, then opens its notebook', async ({
+  page,
+  context,
+}) => {
+  await openApp(page);
+  await fillNotebook(page, { films: 1, posters: 0 });
+  await comeToRest(page);
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByRole('alert')).toContainText('open in another tab');
+  await expect(second.getByRole('tab')).toHaveCount(0);
+  await comeToRest(second);
 
-    await tab(page, 'Ticket').click();
-    await page.close();
-    await expect(tab(second, 'Ticket')).toHaveAttribute(
-      'aria-selected',
-      'true',
-    );
-    await tab(second, 'Notebook').click();
-    await expect(button(second, nameAt(0))).toBeVisible();
-  });
+  await tab(page, 'Ticket').click();
+  await page.close();
+  await expect(tab(second, 'Ticket')).toHaveAttribute('aria-selected', 'true');
+  await tab(second, 'Notebook').click();
+  await expect(button(second, nameAt(0))).toBeVisible();
 });

@@ -1,13 +1,12 @@
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import tw from 'twrnc';
 import { CatalogueProvider } from '@/hooks/CatalogueProvider';
-import { useLaunchChores, type Phase } from '@/hooks/useLaunchChores';
-import { useLookReady } from '@/hooks/useLookReady';
+import { useLaunch } from '@/hooks/useLaunch';
 import { useSystemReduceMotion } from '@/hooks/useSystemReduceMotion';
 import { MoodProvider } from '@/mood/look/MoodProvider';
 import { findMood } from '@/mood/moods';
@@ -27,40 +26,32 @@ void preventAutoHideAsync();
 
 export function App(props: { catalogue?: Catalogue }) {
   const [catalogue] = useState(() => props.catalogue ?? createCatalogue());
-  const phase = useLaunchChores();
+  const launch = useLaunch(catalogue);
 
   useEffect(enableRoleKeys, []);
+  useEffect(() => {
+    if (launch) hideSplash();
+  }, [launch]);
 
   return (
-    <GestureHandlerRootView style={tw`flex-1`}>
+    <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          {/* A wipe, or another tab, changes the settings: each phase reads them anew. */}
-          <Stage key={phase} phase={phase} catalogue={catalogue} />
+          {launch && (
+            // A wipe, or another tab, changes the mood: each phase starts in its own.
+            <SavedMood key={launch.phase}>
+              {launch.phase === 'ready' ? (
+                <CatalogueProvider catalogue={catalogue} client={launch.client}>
+                  <Router />
+                </CatalogueProvider>
+              ) : (
+                <Standby reason={launch.phase} />
+              )}
+            </SavedMood>
+          )}
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
-  );
-}
-
-function Stage({ phase, catalogue }: { phase: Phase; catalogue: Catalogue }) {
-  const isReady = useLookReady() && phase !== 'launching';
-
-  useEffect(() => {
-    if (isReady) hideSplash();
-  }, [isReady]);
-
-  if (!isReady) return null;
-  return (
-    <SavedMood>
-      {phase === 'ready' ? (
-        <CatalogueProvider catalogue={catalogue}>
-          <Router />
-        </CatalogueProvider>
-      ) : (
-        <Standby reason={phase} />
-      )}
-    </SavedMood>
   );
 }
 
@@ -81,3 +72,5 @@ function SavedMood({ children }: { children: ReactNode }) {
     </MoodProvider>
   );
 }
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,5 +1,6 @@
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, type QueryClient } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
+import { createQueryClient } from '@/hooks/catalogue/queryClient';
 import { CatalogueProvider } from '@/hooks/CatalogueProvider';
 import type { Catalogue } from '@/services/catalogue/types';
 
@@ -24,12 +25,17 @@ export const skip = (ms: number) => jest.setSystemTime(Date.now() + ms);
 export async function launch<Result, Props = undefined>(
   catalogue: Catalogue,
   useHook: (props: Props) => Result,
-  initialProps?: Props,
+  {
+    initialProps,
+    client = createQueryClient(),
+  }: { initialProps?: Props; client?: QueryClient } = {},
 ) {
   const view = renderHook(useHook, {
     initialProps,
     wrapper: ({ children }) => (
-      <CatalogueProvider catalogue={catalogue}>{children}</CatalogueProvider>
+      <CatalogueProvider catalogue={catalogue} client={client}>
+        {children}
+      </CatalogueProvider>
     ),
   });
   await pass();

@@ -51,6 +51,7 @@ export function PageList<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReachedThreshold={2}
         drawDistance={isFilled ? DRAW_AHEAD : 0}
+        overrideProps={{ initialDrawBatchSize: 1 }}
         {...props}
         renderItem={info => (
           <FadesInView style={cell}>{renderItem?.(info)}</FadesInView>

@@ -1,16 +1,15 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { useState, type PropsWithChildren } from 'react';
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import type { PropsWithChildren } from 'react';
 import type { Catalogue } from '@/services/catalogue/types';
-import { createQueryClient } from './catalogue/queryClient';
 import { useCacheUpkeep } from './catalogue/useCacheUpkeep';
 import { useDeviceSignals } from './catalogue/useDeviceSignals';
 import { CatalogueContext } from './useCatalogue';
 
 export function CatalogueProvider({
   catalogue,
+  client,
   children,
-}: PropsWithChildren<{ catalogue: Catalogue }>) {
-  const [client] = useState(createQueryClient);
+}: PropsWithChildren<{ catalogue: Catalogue; client: QueryClient }>) {
   useDeviceSignals();
   useCacheUpkeep();
 

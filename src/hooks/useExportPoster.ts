@@ -10,6 +10,7 @@ import {
 import type { Sitting } from '@/services/notebook/sitting';
 import { endPreview, presentDesign, useOpenPoster } from '@/store/openPoster';
 import { notify, offerChoices } from '@/store/overlays';
+import { atMost } from '@/utils/atMost';
 
 const ORIGINAL_WAIT_MS = 10_000;
 
@@ -25,12 +26,6 @@ const WORDS: Record<Destination, { label: string; done?: string }> = {
 
 const SOFT_PICTURE =
   'The full-size picture has not downloaded, so this copy is less sharp.';
-
-const atMost = (ms: number, work: Promise<void>) =>
-  new Promise<void>(resolve => {
-    const timer = setTimeout(resolve, ms);
-    void work.then(resolve).then(() => clearTimeout(timer));
-  });
 
 const nextFrame = () => new Promise(resolve => requestAnimationFrame(resolve));
 

@@ -12,7 +12,9 @@ beforeEach(() => {
 });
 
 async function openSearch() {
-  const { result, rerender } = await launch(catalogue, useFilmSearch, '');
+  const { result, rerender } = await launch(catalogue, useFilmSearch, {
+    initialProps: '',
+  });
   return {
     now: () => result.current,
     async type(text: string, pause = 300) {

@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import { LIST_LIFETIME_MS } from '@/services/catalogue/cache/lifetimes';
 import { listName, type DatedPage } from '@/services/catalogue/cache/lists';
-import { fetchPage, loadPage } from '@/services/catalogue/load';
+import { fetchPage, loadPage, readPage } from '@/services/catalogue/load';
 import type { Catalogue, Locale } from '@/services/catalogue/types';
 import type { FilmList, MovieSummary } from '@/types/film';
 import { filmKey } from '@/utils/filmKey';
@@ -46,6 +46,20 @@ export const listQuery = (
         },
       ),
   });
+
+/** Starts a list from what the device holds, so that its first render already has films. */
+export async function seedList(
+  client: QueryClient,
+  catalogue: Catalogue,
+  list: FilmList,
+  locale: Locale,
+) {
+  const { queryKey } = listQuery(catalogue, list, locale);
+  const cached = await readPage(catalogue, { ...locale, list, page: 1 });
+  if (!cached) return;
+  client.setQueryData(queryKey, { pages: [cached.page], pageParams: [1] });
+  if (!cached.isFresh) await client.invalidateQueries({ queryKey });
+}
 
 /** Starts the list again from a new first page. If that fails, what was loaded stays. */
 export async function refreshList(

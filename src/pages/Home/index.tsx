@@ -6,10 +6,11 @@ import { View } from 'react-native';
 import tw from 'twrnc';
 import { FailureNote } from '@/components/FailureNote';
 import { PageList, useCellWidth, useGridColumns } from '@/components/PageList';
+import { FIRST_LIST } from '@/constants/homeLayouts';
 import { useFilmList } from '@/hooks/useFilmList';
 import { useMood } from '@/mood/look/useMood';
 import { useSettings } from '@/store/settings';
-import type { ListName, MovieSummary } from '@/types/film';
+import type { MovieSummary } from '@/types/film';
 import { filmKey } from '@/utils/filmKey';
 import { ArticleCard } from './ArticleCard';
 import { CoverCard } from './CoverCard';
@@ -30,7 +31,7 @@ const LAYOUTS = {
 export function Home() {
   const layout = useSettings(settings => settings.homeLayout);
   const mood = useMood();
-  const [listName, setListName] = useState<ListName>('trending');
+  const [listName, setListName] = useState(FIRST_LIST);
   const list = useFilmList(layout === 'mood' ? mood : listName);
   const scroller = useRef<FlashListRef<MovieSummary[]>>(null);
   useScrollToTop(scroller);

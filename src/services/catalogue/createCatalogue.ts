@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { openCatalogueCache } from './cache/database';
 import { sampleCatalogue } from './sample';
 import { createTmdbCatalogue } from './tmdb';
 import type { Catalogue } from './types';
@@ -7,7 +6,5 @@ import type { Catalogue } from './types';
 /** TMDB when the app config holds a read token, else the bundled sample. */
 export function createCatalogue(): Catalogue {
   const token: string | undefined = Constants.expoConfig?.extra?.tmdbReadToken;
-  if (!token) return sampleCatalogue;
-  openCatalogueCache();
-  return createTmdbCatalogue(token);
+  return token ? createTmdbCatalogue(token) : sampleCatalogue;
 }

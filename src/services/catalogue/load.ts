@@ -23,7 +23,7 @@ interface LoadOptions<T> {
 export async function fetchPage(
   catalogue: Catalogue,
   ref: PageRef,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<DatedPage> {
   const { list, page, ...locale } = ref;
   const write = cacheWriter();
@@ -39,14 +39,18 @@ export async function fetchPage(
   return stored?.page ?? fetched;
 }
 
+/** The page as the device holds it, fresh or not. It never makes a request. */
+export async function readPage(catalogue: Catalogue, ref: PageRef) {
+  if (!catalogue.isSample) return readCache(sql => selectPage(sql, ref));
+  return { page: await fetchPage(catalogue, ref), isFresh: true };
+}
+
 export async function loadPage(
   catalogue: Catalogue,
   ref: PageRef,
   { signal, onStale }: LoadOptions<DatedPage>,
 ) {
-  const cached = catalogue.isSample
-    ? undefined
-    : await readCache(sql => selectPage(sql, ref));
+  const cached = await readPage(catalogue, ref);
   if (cached?.isFresh) return cached.page;
   if (cached) onStale(cached.page);
   return fetchPage(catalogue, ref, signal);

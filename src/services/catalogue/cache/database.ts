@@ -36,7 +36,7 @@ const miss = () => undefined;
 export const readCache = <T>(work: (sql: Sql) => Promise<T>) =>
   database.read(work).catch(miss);
 
-/** Lets SQLite start on its own thread while the first screen is being built. */
+/** Lets SQLite start on its own thread while the settings are read. */
 export const openCatalogueCache = () => void readCache(async () => undefined);
 
 /** Take one before a request: it writes nothing if the cache is cleared meanwhile. */
