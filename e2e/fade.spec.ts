@@ -55,7 +55,7 @@ async function progressOfParts(page: Page) {
         veil: find('[aria-label=Pages]').parentElement!.style.backgroundColor,
       },
       opacities: [
-        layerOf(find('[data-testid=paper] [style*="95, 209, 43"]')),
+        layerOf(find('[data-testid=paper] [stop-color="#5FD12B"]')),
         layerOf(find('img[src*=gauze]', cover.parentElement!)),
         layerOf(
           [...document.querySelectorAll('h1')].find(

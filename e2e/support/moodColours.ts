@@ -36,6 +36,7 @@ export function findOtherMoods(
       'box-shadow',
       'fill',
       'stroke',
+      'stop-color',
       'caret-color',
       'scrollbar-color',
     ];

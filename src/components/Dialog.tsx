@@ -4,6 +4,7 @@ import { Dialog as PaperDialog, ThemeProvider } from 'react-native-paper';
 import tw from 'twrnc';
 import { usePaperTheme } from '@/hooks/usePaperTheme';
 import { Ink } from '@/mood/look/Ink';
+import { Tape } from '@/mood/look/Tape';
 import { KeyboardAvoidingView } from '@/services/device/inputViews';
 
 interface Props {
@@ -50,6 +51,7 @@ export function Dialog({
               <PaperDialog.Actions style={tw`flex-wrap gap-y-2 px-5 pb-5`}>
                 {actions}
               </PaperDialog.Actions>
+              <Tape at="top" length={84} tilt={-2} />
             </PaperDialog>
           </ThemeProvider>
         </View>

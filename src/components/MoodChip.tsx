@@ -20,7 +20,8 @@ export function MoodChip() {
         tape={['top']}
         tapeLength={42}
         lift={0.7}
-        style={tw`min-h-11 flex-row items-center gap-0.5 py-1 pl-1 pr-2`}
+        edge="rule"
+        style={tw`min-h-11 flex-row items-center gap-0.5 border py-1 pl-1 pr-2`}
       >
         <Doodle size={38} />
         {/* As wide as the longest name, so that a pick moves nothing. */}

@@ -1,6 +1,7 @@
+import { cone } from './light';
 import { withAlpha } from './palette';
 import { scatter, type Speck } from './scatter';
-import type { AirKind } from './types';
+import type { AirKind, Cast, Place } from './types';
 
 /** Particles are drawn on a tile of this size, repeated down the sheet. */
 export const AIR_TILE = { width: 400, height: 800 };
@@ -9,7 +10,7 @@ export type Drift = 'fall' | 'rise' | 'sway' | 'sweep' | 'twinkle';
 
 /** One of the two sheets that slide over each other to make a mood's air. */
 export type AirSheet = { drift: Drift; seconds: number } & (
-  { path: string; colour: string } | { gradients: string[] }
+  { path: string; colour: string } | { gradients: string[] } | { beam: Cast }
 );
 
 type Particle = (size: number, turn: number) => string;
@@ -49,8 +50,15 @@ function particles(
     .join('');
 }
 
-const beam = (colour: string, angle: number, at: number) =>
-  `linear-gradient(${angle}deg, ${withAlpha(colour, 0)} ${at - 7}%, ${withAlpha(colour, 0.055)} ${at}%, ${withAlpha(colour, 0)} ${at + 7}%)`;
+/** Where a sheet turns, which is the page's top right corner. */
+export const PIVOT: Place = [80, 7.5];
+
+const beam = (colour: string, from: Place, to: Place): Cast => ({
+  ...cone(PIVOT, from, to),
+  colour,
+  strength: 0.2,
+  reach: 85,
+});
 
 const cloud = (x: number, y: number, height: number) =>
   `radial-gradient(42% ${height}% at ${x}% ${y}%, ${withAlpha('#C9D6C4', 0.08)} 0%, ${withAlpha('#C9D6C4', 0)} 100%)`;
@@ -71,8 +79,12 @@ export const AIRS: Record<AirKind, () => [AirSheet, AirSheet]> = {
     },
   ],
   beams: () => [
-    { drift: 'sweep', seconds: 11, gradients: [beam('#FFB68A', 128, 42)] },
-    { drift: 'sweep', seconds: 17, gradients: [beam('#9CCBFF', 104, 70)] },
+    { drift: 'sweep', seconds: 11, beam: beam('#FF9A62', [0, 82], [0, 93]) },
+    {
+      drift: 'sweep',
+      seconds: 17,
+      beam: beam('#6FB4FF', [72, 100], [83, 100]),
+    },
   ],
   rain: () => [
     {
@@ -106,12 +118,12 @@ export const AIRS: Record<AirKind, () => [AirSheet, AirSheet]> = {
     {
       drift: 'sway',
       seconds: 19,
-      gradients: [cloud(42, 12, 6), cloud(56, 52, 8), cloud(44, 84, 9)],
+      gradients: [cloud(42, 12, 6), cloud(56, 50, 8), cloud(10, 86, 9)],
     },
     {
       drift: 'sway',
       seconds: 29,
-      gradients: [cloud(57, 30, 6), cloud(43, 68, 7)],
+      gradients: [cloud(57, 30, 6), cloud(43, 70, 5)],
     },
   ],
   stars: () => [

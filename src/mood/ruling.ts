@@ -72,7 +72,7 @@ const RULINGS: Record<PaperKind, (mood: Mood) => Ruling> = {
     ],
   }),
   scratched: ({ ink }) => ({
-    marks: { path: SCRATCHES, colour: withAlpha(ink, 0.11) },
+    marks: { path: SCRATCHES, colour: withAlpha(ink, 0.1) },
   }),
   plain: () => ({}),
 };

@@ -13,20 +13,28 @@ export type HapticKind =
 export type MoodFilter =
   'cosy' | 'thrilled' | 'melancholy' | 'romantic' | 'spooky' | 'dreamy';
 
-/** Positions are percentages of the page; `strength` is scaled by `lightOverlay`. */
-export type Lamp = { colour: string; strength: number } & (
-  | { shape: 'glow'; at: [x: number, y: number]; reach: [x: number, y: number] }
-  /** A straight shaft, crossing the page at `angle` between two distances along it. */
-  | {
-      shape: 'shaft';
-      angle: number;
-      from: number;
-      to: number;
-      softness: number;
-    }
+/** Percentages of the page's width and height. */
+export type Place = [x: number, y: number];
+
+interface Light {
+  colour: string;
+  /** Its opacity where it is brightest. A lamp's is scaled by `lightOverlay`. */
+  strength: number;
+  at: Place;
+}
+
+/** Light with edges, such as a beam or a window's panes, which fades out `reach` away from `at`. */
+export interface Cast extends Light {
+  /** SVG paths on a 100×100 page, laid on top of each other. */
+  outlines: string[];
+  reach: number;
+}
+
+export type Lamp =
+  | (Light & { shape: 'glow'; reach: Place })
+  | (Cast & { shape: 'cast' })
   /** Darkens everything outside an oval. */
-  | { shape: 'vignette'; at: [x: number, y: number] }
-);
+  | (Light & { shape: 'vignette' });
 
 export interface Shadow {
   x: number;

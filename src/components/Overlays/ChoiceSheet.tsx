@@ -2,15 +2,16 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { Menu, ThemeProvider } from 'react-native-paper';
 import tw from 'twrnc';
+import { usePaperTheme } from '@/hooks/usePaperTheme';
 import { Ink } from '@/mood/look/Ink';
 import { typographyOf } from '@/mood/look/typography';
-import { useLookOptions } from '@/mood/look/useMood';
+import { useLookOptions, usePalette } from '@/mood/look/useMood';
 import { forgetSheet, type Choice, type Choices } from '@/store/overlays';
-import { usePaperTheme } from '@/hooks/usePaperTheme';
 import { Sheet } from './Sheet';
 
 export function ChoiceSheet({ title, message, choices }: Choices) {
   const theme = usePaperTheme();
+  const { accent, danger, rule } = usePalette();
   const { body } = typographyOf(useLookOptions().handFont);
   const chosen = useRef<Choice>(undefined);
 
@@ -28,7 +29,7 @@ export function ChoiceSheet({ title, message, choices }: Choices) {
             {title}
           </Ink>
           {message && <Ink style={tw`py-1`}>{message}</Ink>}
-          <View role="menu" aria-label={title} style={tw`-mx-3 pt-1`}>
+          <View role="menu" aria-label={title} style={tw`pt-2`}>
             {choices.map(choice => (
               <Menu.Item
                 key={choice.label}
@@ -38,11 +39,12 @@ export function ChoiceSheet({ title, message, choices }: Choices) {
                   chosen.current = choice;
                   close();
                 }}
-                style={tw`max-w-full`}
+                style={[tw`max-w-full border-t px-0`, { borderColor: rule }]}
                 contentStyle={tw`max-w-full flex-1`}
                 titleStyle={[
                   body,
-                  choice.isDestructive && { color: theme.colors.error },
+                  tw`font-semibold`,
+                  { color: choice.isDestructive ? danger : accent },
                 ]}
               />
             ))}

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { Snackbar, ThemeProvider } from 'react-native-paper';
 import tw from 'twrnc';
 import { PAGE_MARGIN, usePageFrame } from '@/hooks/usePageFrame';
-import { forgetNotice } from '@/store/overlays';
 import { usePaperTheme } from '@/hooks/usePaperTheme';
+import { forgetNotice } from '@/store/overlays';
 
 const NOTICE_MS = 4000;
 /** Clears the tab bar, the editor's tool tabs and Detail's pinned button. */

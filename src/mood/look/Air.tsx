@@ -2,8 +2,9 @@ import memoize from 'lodash/memoize';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { css, type CSSStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { AIR_TILE, AIRS, type AirSheet, type Drift } from '../air';
+import { AIR_TILE, AIRS, PIVOT, type AirSheet, type Drift } from '../air';
 import type { AirKind } from '../types';
+import { CastLight } from './CastLight';
 import { backgroundStyle } from './platformStyle';
 
 const sheetsOf = memoize((kind: AirKind) => AIRS[kind]());
@@ -34,6 +35,7 @@ export function Air({ kind, motion, width, height }: Props) {
         },
       ]}
     >
+      {'beam' in sheet && <CastLight cast={sheet.beam} />}
       {'path' in sheet && (
         <Svg
           width="100%"
@@ -53,7 +55,11 @@ const frameOf = (sheet: AirSheet, scale: number) =>
         styles.particles,
         { width: AIR_TILE.width * scale, height: AIR_TILE.height * 2 * scale },
       ]
-    : [styles.haze, backgroundStyle(sheet.gradients.map(image => ({ image })))];
+    : [
+        styles.haze,
+        'gradients' in sheet &&
+          backgroundStyle(sheet.gradients.map(image => ({ image }))),
+      ];
 
 type Pose = Pick<ViewStyle, 'opacity' | 'transform'>;
 
@@ -94,6 +100,6 @@ const styles = StyleSheet.create({
     bottom: '-10%',
     left: '-35%',
     right: '-35%',
-    transformOrigin: '80% 0%',
+    transformOrigin: `${PIVOT[0]}% ${PIVOT[1]}%`,
   },
 });

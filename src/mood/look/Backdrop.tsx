@@ -9,10 +9,11 @@ import {
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import grainTile from '@/assets/paper/grain.png';
-import { lightOf } from '../light';
+import { castsOf, glowsOf } from '../light';
 import { rulingOf } from '../ruling';
 import type { Mood } from '../types';
 import { Air } from './Air';
+import { CastLight } from './CastLight';
 import {
   AirMovesContext,
   BlendContext,
@@ -51,21 +52,25 @@ function Room({ mood, width, height, isStill }: Props & { mood: Mood }) {
   const isCurrent = useMood() === mood;
   const motion = use(AirMovesContext) ? 'running' : 'paused';
   const { patterns = [], marks } = paperTexture ? rulingOf(mood) : {};
-  const light = lightOf(mood).map(image => ({ image }));
+  const glows = glowsOf(mood).map(image => ({ image }));
 
   return (
     <View
       style={[
         StyleSheet.absoluteFill,
-        backgroundStyle([...patterns, ...light]),
+        backgroundStyle([...patterns, ...glows]),
       ]}
     >
+      {castsOf(mood).map((cast, index) => (
+        <CastLight key={index} cast={cast} />
+      ))}
       {marks && (
         <Svg
           width="100%"
           height="100%"
           viewBox="0 0 400 800"
           preserveAspectRatio="xMidYMid slice"
+          style={StyleSheet.absoluteFill}
         >
           <Path d={marks.path} fill={marks.colour} />
         </Svg>

@@ -1,7 +1,7 @@
 import processBackgroundImage from 'react-native/Libraries/StyleSheet/processBackgroundImage';
 import processBackgroundSize from 'react-native/Libraries/StyleSheet/processBackgroundSize';
 import { AIRS } from '../air';
-import { lightOf } from '../light';
+import { glowsOf } from '../light';
 import { MOODS } from '../moods';
 import { rulingOf } from '../ruling';
 import { backgroundStyle } from './platformStyle';
@@ -13,7 +13,7 @@ it.each(MOODS)("React Native reads every gradient of $name's page", mood => {
   );
   const patterns = [
     ...(rulingOf(mood).patterns ?? []),
-    ...[...lightOf(mood), ...haze].map(image => ({ image })),
+    ...[...glowsOf(mood), ...haze].map(image => ({ image })),
   ];
   const style = backgroundStyle(patterns);
 
@@ -26,7 +26,7 @@ it.each(MOODS)("React Native reads every gradient of $name's page", mood => {
 });
 
 it('React Native reads the size and place of a lamp', () => {
-  const [glow] = processBackgroundImage(lightOf(MOODS[0])[0]);
+  const [glow] = processBackgroundImage(glowsOf(MOODS[0])[0]);
   expect(glow).toMatchObject({
     size: { x: '105%', y: '52%' },
     position: { left: '4%', top: '2%' },

@@ -14,6 +14,8 @@ import type { Mood } from '../types';
 const FADE_MS = 250;
 /** The fade starts one frame in, so that the first frame after a pick already shows it. */
 const FIRST_FRAME = 1 / 15;
+/** Quickest halfway, where a pale mood and a dark one mix to grey on grey. */
+const PACE = Easing.bezier(0.5, 0.2, 0.5, 0.85);
 
 const PIGMENTS = MOODS.map(pigmentsOf);
 
@@ -41,7 +43,7 @@ export function useFade(mood: Mood, isInstant: boolean) {
           1,
           {
             duration: FADE_MS,
-            easing: Easing.linear,
+            easing: PACE,
             // Reanimated reads the system's setting only once, at start.
             reduceMotion: isInstant ? ReduceMotion.Always : ReduceMotion.Never,
           },

@@ -1,6 +1,21 @@
 import { GENRE } from '@/constants/genres';
 import type { Mood } from '../types';
 
+const SLANT = 0.24;
+
+/** Four panes, each drawn `inset` smaller. */
+const panes = (inset: number) =>
+  [0, 1]
+    .flatMap(column =>
+      [0, 1].map(row => {
+        const x = column * 46 - 2 + inset * 2;
+        const y = 9 + row * 27 + x * SLANT + inset;
+        const [width, height] = [44 - inset * 4, 26 - inset * 2];
+        return `M${x} ${y}l${width} ${width * SLANT}v${height}l${-width} ${-width * SLANT}z`;
+      }),
+    )
+    .join('');
+
 export const melancholy: Mood = {
   id: 'melancholy',
   name: 'Melancholy',
@@ -22,27 +37,17 @@ export const melancholy: Mood = {
     {
       shape: 'glow',
       colour: '#F4FAFF',
-      strength: 1.7,
+      strength: 0.9,
       at: [-5, 30],
       reach: [85, 60],
     },
     {
-      shape: 'shaft',
+      shape: 'cast',
       colour: '#F4FAFF',
-      strength: 0.7,
-      angle: 200,
-      from: 14,
-      to: 32,
-      softness: 2.5,
-    },
-    {
-      shape: 'shaft',
-      colour: '#F4FAFF',
-      strength: 0.6,
-      angle: 200,
-      from: 38,
-      to: 56,
-      softness: 2.5,
+      strength: 1.55,
+      outlines: [panes(0), panes(0.4), panes(0.8), panes(1.2)],
+      at: [0, 25],
+      reach: 125,
     },
     {
       shape: 'glow',

@@ -1,4 +1,5 @@
 import { GENRE } from '@/constants/genres';
+import { cone } from '../light';
 import type { Mood } from '../types';
 
 export const spooky: Mood = {
@@ -20,11 +21,11 @@ export const spooky: Mood = {
   // A torch from below, and dark corners.
   lamps: [
     {
-      shape: 'glow',
+      shape: 'cast',
       colour: '#5FD12B',
-      strength: 0.42,
-      at: [50, 100],
-      reach: [110, 78],
+      strength: 0.32,
+      ...cone([50, 106], [-70, 0], [170, 0]),
+      reach: 112,
     },
     {
       shape: 'glow',

@@ -1,4 +1,5 @@
 import { GENRE } from '@/constants/genres';
+import { cone } from '../light';
 import type { Mood } from '../types';
 
 export const thrilled: Mood = {
@@ -14,29 +15,18 @@ export const thrilled: Mood = {
   // Two searchlights, top right.
   lamps: [
     {
-      shape: 'glow',
+      shape: 'cast',
       colour: '#2E86FF',
-      strength: 0.14,
-      at: [100, 0],
-      reach: [80, 40],
+      strength: 0.76,
+      ...cone([101, -1], [-30, 100], [34, 110]),
+      reach: 140,
     },
     {
-      shape: 'shaft',
+      shape: 'cast',
       colour: '#FF5A14',
-      strength: 0.44,
-      angle: 150,
-      from: 15,
-      to: 23,
-      softness: 0.4,
-    },
-    {
-      shape: 'shaft',
-      colour: '#2E86FF',
-      strength: 0.36,
-      angle: 112,
-      from: 47,
-      to: 64,
-      softness: 0.6,
+      strength: 0.84,
+      ...cone([101, -1], [-20, 20], [-20, 46]),
+      reach: 150,
     },
     {
       shape: 'glow',
@@ -61,6 +51,6 @@ export const thrilled: Mood = {
     emptyList: 'The trail has gone cold. Try another list.',
     emptySearch: 'Name your target.',
     emptyFilms: 'No case files yet. Open a film and save it.',
-    emptyPosters: 'Wanted: one poster. Open a film and make it.',
+    emptyPosters: 'Wanted: one poster. Open a film and take the job.',
   },
 };
