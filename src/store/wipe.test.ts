@@ -10,6 +10,7 @@ import { logCrash } from '@/services/crashLog/crashLog';
 import { pictureBytes } from '@/services/device/pictureBytes';
 import {
   keepOriginal,
+  loadPoster,
   listPosters,
   savePoster,
 } from '@/services/notebook/posters';
@@ -131,13 +132,14 @@ it('says when it failed, and does not take later work at the next launch', async
 
 it('lets no request in flight write anything back', async () => {
   await fillDevice();
+  const poster = await loadPoster('poster');
   const lateAnswer = cacheWriter();
   jest.mocked(pictureBytes).mockImplementation(async () => {
     await wipeEverything();
     return bytesOf(SECRET);
   });
   await copyMissingPictures();
-  await keepOriginal('poster', aDraft().picture!.path, bytesOf(SECRET));
+  await keepOriginal(poster, bytesOf(SECRET));
   await cacheSecret(lateAnswer);
   expect(await traces()).toEqual([]);
 });

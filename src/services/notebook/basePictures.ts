@@ -7,7 +7,7 @@ import { pictureBytes } from '@/services/device/pictureBytes';
 const SMALL_WIDTH = { backdrop: 1280, poster: 500 };
 const SMALL_TIMEOUT_MS = 8000;
 
-export interface PictureCopy {
+interface PictureCopy {
   bytes: Uint8Array;
   isOriginal: boolean;
 }

@@ -41,8 +41,8 @@ const CHANGES: Record<string, () => Promise<unknown>> = {
       { ...DRAFT, layers: [], picture: { path: '/egg.jpg', kind: 'poster' } },
       somePictures('egg', 'edited'),
     ),
-  'the swap to the original': () =>
-    keepOriginal(DRAFT.id, DRAFT.picture!.path, bytesOf('original')),
+  'the swap to the original': async () =>
+    keepOriginal(await loadPoster(DRAFT.id), bytesOf('original')),
   'a rename': () => renamePoster(DRAFT.id, 'For Dad'),
   'a duplicate': () => duplicatePoster(DRAFT.id),
   'a delete': () => deletePoster(DRAFT.id),

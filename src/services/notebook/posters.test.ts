@@ -73,11 +73,9 @@ describe('saving', () => {
 
 describe('the original', () => {
   it('replaces the small copy without counting as an edit', async () => {
-    const { id, picture, updatedAt } = await savePoster(
-      aDraft(),
-      somePictures('small'),
-    );
-    await keepOriginal(id, picture!.path, bytesOf('original'));
+    const saved = await savePoster(aDraft(), somePictures('small'));
+    const { id, updatedAt } = saved;
+    await keepOriginal(saved, bytesOf('original'));
     expect(await loadPoster(id)).toMatchObject({
       hasOriginal: true,
       updatedAt,
@@ -94,11 +92,16 @@ describe('the original', () => {
   });
 
   it('is dropped when it arrives for another picture or a deleted poster', async () => {
-    const { id, picture } = await savePoster(aDraft(), somePictures('small'));
-    await keepOriginal(id, OTHER_PICTURE.path, bytesOf('original'));
-    expect(await baseOf(id)).toBe('small');
-    await deletePoster(id);
-    await keepOriginal(id, picture!.path, bytesOf('original'));
+    const draft = aDraft();
+    const first = await savePoster(draft, somePictures('first'));
+    const second = await savePoster(
+      { ...draft, picture: OTHER_PICTURE },
+      somePictures('small'),
+    );
+    await keepOriginal(first, bytesOf('original'));
+    expect(await baseOf(draft.id)).toBe('small');
+    await deletePoster(draft.id);
+    await keepOriginal(second, bytesOf('original'));
     expect([await names(), await listFiles()]).toEqual([[], []]);
   });
 });

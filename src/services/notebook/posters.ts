@@ -60,12 +60,16 @@ export const savePoster = (
     });
   });
 
-/** Swaps a small copy for the original, unless the poster has moved on or gone. */
-export const keepOriginal = (id: string, path: string, bytes: Uint8Array) =>
+/** Swaps the copy that `saved` had for the original, unless the poster has moved on or gone. */
+export const keepOriginal = (saved: Poster, bytes: Uint8Array) =>
   changeWithPictures(async (sql, pictures) => {
-    const row = await findPosterRow(sql, id);
+    const row = await findPosterRow(sql, saved.id);
     const poster = row && toPoster(row);
-    if (poster?.picture?.path !== path || poster.hasOriginal) return;
+    if (
+      poster?.baseImagePath !== saved.baseImagePath ||
+      poster.picture?.path !== saved.picture?.path
+    )
+      return;
     pictures.release(poster.baseImagePath);
     const baseImagePath = await pictures.store(bytes);
     await putPoster(sql, { ...poster, baseImagePath, hasOriginal: true });

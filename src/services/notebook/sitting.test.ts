@@ -3,7 +3,7 @@ import { aSticker } from '@test/poster/designs';
 import { hostPictures, ORIGINAL, SMALL } from '@test/poster/pictureHost';
 import { waitFor } from '@testing-library/react-native';
 import { addLayer } from '@/poster/edits';
-import { deleteFile, readFile } from '@/services/device/files';
+import { deleteFile, readFile, writeFile } from '@/services/device/files';
 import { pictureBytes } from '@/services/device/pictureBytes';
 import { loadPoster } from './posters';
 import { reopenPoster, saveSitting, startPoster } from './sitting';
@@ -73,6 +73,19 @@ test('a poster whose stored picture is gone keeps its layers, and fetches the pi
     lacksPicture: true,
     start: { layers },
   });
+});
+
+test.each([
+  ['gone', deleteFile],
+  ['damaged', (name: string) => writeFile(name, new Uint8Array(9))],
+])('a stored original that is %s is replaced', async (_, spoil) => {
+  hostPictures();
+  const { id } = await aSavedPoster();
+  await untilOriginal(id);
+  await spoil((await loadPoster(id)).baseImagePath!);
+
+  await reopenPoster(id);
+  await untilOriginal(id);
 });
 
 test('a film with no pictures starts on paper, and so does one whose picture will not come', async () => {

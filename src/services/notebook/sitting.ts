@@ -45,23 +45,22 @@ export async function reopenPoster(id: string): Promise<Sitting> {
   const [poster, kit] = await Promise.all([loadPoster(id), loadKit()]);
   const { name, mediaType, tmdbId, picture, crop, filter, layers } = poster;
   const pictures = createBasePictures();
-  const lacksPicture = !(await restorePicture(poster, pictures));
-  void fetchOriginalFor(poster, pictures);
+  await restorePicture(poster, pictures);
+  // A stored copy that is gone or damaged is fetched again, and replaced once its original comes.
+  if (!pictures.copyOf(picture)?.isOriginal)
+    void storeOriginal(poster, pictures);
+  const lacksPicture = !!picture && !(await pictures.fetchSmall(picture));
   const start = { picture, crop, filter, layers };
   const film = { mediaType, tmdbId };
   return { id, name, film, start, lacksPicture, kit, pictures };
 }
 
-/** A stored copy that is gone or damaged is fetched again. */
 async function restorePicture(poster: Poster, pictures: BasePictures) {
   const { picture, baseImagePath, hasOriginal: isOriginal } = poster;
-  if (!picture) return true;
-  if (baseImagePath) {
-    await readFile(baseImagePath)
-      .then(bytes => pictures.keep(picture, { bytes, isOriginal }))
-      .catch(() => undefined);
-  }
-  return pictures.fetchSmall(picture);
+  if (!picture || !baseImagePath) return;
+  await readFile(baseImagePath)
+    .then(bytes => pictures.keep(picture, { bytes, isOriginal }))
+    .catch(() => undefined);
 }
 
 /** Saves with the copy at hand. The original takes its place whenever it arrives. */
@@ -76,16 +75,16 @@ export async function saveSitting(sitting: Sitting, design: Design) {
       base: pictures.copyOf(design.picture),
     },
   );
-  void fetchOriginalFor(poster, pictures);
+  if (!poster.hasOriginal) void storeOriginal(poster, pictures);
   return poster;
 }
 
-/** If this fails, the small copy stays and the next sitting tries again. */
-async function fetchOriginalFor(poster: Poster, pictures: BasePictures) {
-  const { id, picture, hasOriginal } = poster;
-  if (!picture || hasOriginal) return;
+/** If this fails, the stored copy stays and the next sitting tries again. */
+async function storeOriginal(poster: Poster, pictures: BasePictures) {
+  const { picture } = poster;
+  if (!picture) return;
   await pictures.fetchOriginal(picture);
   const copy = pictures.copyOf(picture);
   if (!copy?.isOriginal) return;
-  await keepOriginal(id, picture.path, copy.bytes).catch(() => undefined);
+  await keepOriginal(poster, copy.bytes).catch(() => undefined);
 }
