@@ -1,6 +1,6 @@
 import type { PNG } from 'pngjs';
 import { MOODS } from '@/mood/moods';
-import { button, changeMood, openApp, tab } from './support/app';
+import { button, changeMood, comeToRest, openApp, tab } from './support/app';
 import {
   addText,
   exportPoster,
@@ -125,4 +125,23 @@ test('the export is the same after 20 rounds of reopening and saving', async ({
   await expect(posterCards(page)).toHaveCount(1);
   await reopenPoster(page);
   expect((await exportPoster(page)).file.equals(file)).toBe(true);
+});
+
+test('the canvas comes back after the graphics card has dropped it', async ({
+  page,
+}) => {
+  await addText(page, 'Friday night');
+  const before = await lookAtCanvas(page);
+
+  await page
+    .locator('canvas')
+    .evaluate((canvas: HTMLCanvasElement) =>
+      canvas
+        .getContext('webgl2')!
+        .getExtension('WEBGL_lose_context')!
+        .loseContext(),
+    );
+
+  await comeToRest(page);
+  expect(widestGap(await lookAtCanvas(page), before)).toBeLessThan(1);
 });

@@ -19,6 +19,8 @@ export interface Screen {
   makeSheetSurface(): SkSurface;
   /** Replaces the picture with what `draw` draws in canvas points. */
   show(draw: (canvas: SkCanvas) => void): void;
+  /** Calls back if the graphics card drops the picture, after which only a new screen can draw. */
+  onLost(listener: () => void): void;
   close(): void;
 }
 
@@ -42,7 +44,8 @@ export function openScreen(
         const picture = own(recorder.finishRecordingAsPicture());
         SkiaViewApi.setJsiProperty(view.nativeId, 'picture', picture);
       }),
-    // The view lets go of its picture when it unmounts.
+    // The view keeps its picture in ordinary memory, and lets go of it when it unmounts.
+    onLost() {},
     close() {},
   };
 }

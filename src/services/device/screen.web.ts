@@ -34,6 +34,7 @@ export function openScreen(view: HTMLElement, width: number): Screen {
   const screen = new JsiSkSurface(CanvasKit, surface);
   const canvas = screen.getCanvas();
   canvas.scale(pixelWidth / CANVAS.width, pixelHeight / CANVAS.height);
+  const open = new AbortController();
 
   return {
     makeSheetSurface: () =>
@@ -42,7 +43,12 @@ export function openScreen(view: HTMLElement, width: number): Screen {
       draw(canvas);
       screen.flush();
     },
+    onLost: listener =>
+      element.addEventListener('webglcontextlost', listener, {
+        signal: open.signal,
+      }),
     close() {
+      open.abort();
       screen.dispose();
       if (context) {
         context.releaseResourcesAndAbandonContext();

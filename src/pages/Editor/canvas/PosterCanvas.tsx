@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, type ComponentRef } from 'react';
+import { useEffect, useMemo, useRef, useState, type ComponentRef } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import tw from 'twrnc';
@@ -26,6 +26,7 @@ interface Props {
 
 export function PosterCanvas({ sitting, zoom, onWrite }: Props) {
   const view = useRef<ComponentRef<typeof ScreenView>>(null);
+  const [losses, setLosses] = useState(0);
   // A new gesture would forget the fingers that are down.
   const gesture = useMemo(
     () => canvasGesture(sitting, zoom, onWrite),
@@ -33,8 +34,10 @@ export function PosterCanvas({ sitting, zoom, onWrite }: Props) {
   );
 
   useEffect(() => {
-    if (view.current) return keepPainted(view.current, zoom, sitting);
-  }, [zoom, sitting]);
+    const startAgain = () => setLosses(losses + 1);
+    if (view.current)
+      return keepPainted(view.current, zoom, sitting, startAgain);
+  }, [zoom, sitting, losses]);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -59,6 +62,7 @@ function keepPainted(
   view: ComponentRef<typeof ScreenView>,
   zoom: number,
   { kit, pictures }: Sitting,
+  onLost: () => void,
 ) {
   const screen = openScreen(view, CANVAS.width * zoom, kit);
   const painter = createLivePainter(screen.makeSheetSurface, kit);
@@ -77,6 +81,7 @@ function keepPainted(
     useOpenPoster.subscribe(paintSoon),
     pictures.subscribe(paintSoon),
   ];
+  screen.onLost(onLost);
   paint();
 
   return () => {
