@@ -29,7 +29,7 @@ export interface Shelf {
   shift: number;
 }
 
-export interface Answer {
+interface Answer {
   status: number;
   body: object;
 }

@@ -16,7 +16,7 @@ export const STAND_IN_HOSTS = [
 ];
 
 /** An HTTP status, a dropped connection, no answer at all, or a Wi-Fi sign-in page. */
-export type Fault = number | 'drop' | 'silence' | 'signInPage';
+type Fault = number | 'drop' | 'silence' | 'signInPage';
 
 interface Behaviour extends Shelf {
   /** How long the API takes to answer, in ms. */

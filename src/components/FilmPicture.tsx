@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { PixelRatio } from 'react-native';
-import { pictureUri } from '@/services/catalogue/pictures';
+import { pictureUri, type PictureKind } from '@/services/catalogue/pictures';
 import { Picture } from './Picture';
 
 export const HEIGHT_PER_WIDTH = { poster: 3 / 2, backdrop: 9 / 16 };
@@ -9,7 +9,7 @@ interface Props {
   path: string | null;
   /** The notebook's own copy, which is shown in its place. */
   copy?: string | null;
-  kind: keyof typeof HEIGHT_PER_WIDTH;
+  kind: PictureKind;
   width: number;
   height?: number;
   /** Fetches the copy for this width instead, when that one is already cached. */

@@ -17,7 +17,7 @@ import { createQueryClient } from './catalogue/queryClient';
 /** Past this, Home opens without its cached films, and they follow. */
 const CACHE_WAIT_MS = 1000;
 
-export type Launch =
+type Launch =
   { phase: 'otherTab' | 'wiping' } | { phase: 'ready'; client: QueryClient };
 
 /** Nothing until the first frame can be drawn whole. A wipe ends in a new launch. */

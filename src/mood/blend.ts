@@ -16,7 +16,7 @@ export interface Blend {
 }
 
 /** A mood as plain numbers, which a phone's UI thread can mix. */
-export interface Pigments {
+interface Pigments {
   id: string;
   colours: Record<Role, { r: number; g: number; b: number; a: number }>;
   shadow: Mood['shadow'];

@@ -4,7 +4,7 @@ import type { Mood } from '@/mood/types';
 /** What a film with no pictures starts on. It is the same in every mood. */
 export const PLAIN_PAPER = '#F7F0DF';
 
-export interface PenColour {
+interface PenColour {
   name: string;
   color: string;
 }

@@ -12,7 +12,7 @@ import { isMovable } from './layers';
 import type { Layer, MovableLayer, Point } from './types';
 
 /** A layer's size on the canvas, before it is rotated. */
-export type Measure = (layer: MovableLayer) => Size;
+type Measure = (layer: MovableLayer) => Size;
 
 /** A turn that ends this close to upright is meant to be upright. */
 const UPRIGHT_DEGREES = 3;

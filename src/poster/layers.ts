@@ -8,7 +8,7 @@ import type {
   TextLayer,
 } from './types';
 
-export type Brush = Pick<StrokeLayer, 'width' | 'color'>;
+type Brush = Pick<StrokeLayer, 'width' | 'color'>;
 export type TextStyle = Pick<TextLayer, 'font' | 'color' | 'size'>;
 
 export const isMovable = (layer: Layer): layer is MovableLayer =>

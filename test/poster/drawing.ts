@@ -4,7 +4,7 @@ import type { DrawingKit } from '@/poster/drawing/kit';
 import { decodePicture } from '@/poster/drawing/renderPoster';
 import { CANVAS } from '@/poster/limits';
 
-export type Rgba = [number, number, number, number];
+type Rgba = [number, number, number, number];
 
 export function pngOf(
   width: number,

@@ -18,7 +18,7 @@ import { PAGE_MARGIN, usePageFrame } from '@/hooks/usePageFrame';
 import { Surface } from '@/mood/look/Surface';
 import { useLookOptions } from '@/mood/look/useMood';
 import { holdFocus } from '@/services/device/keyboardAccess';
-import { onDismissKey } from '@/services/device/dismissKey';
+import { onDismissKey } from '@/services/device/keys';
 
 const SLIDE_MS = 240;
 

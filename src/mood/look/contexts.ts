@@ -11,7 +11,7 @@ export interface LookOptions {
 }
 
 /** What React knows of the mood. None of it changes during a fade. */
-export interface Stage {
+interface Stage {
   /** The mood in which the last fade ended. */
   mood: Mood;
   /** The moods whose layers are mounted: all of them while one can be picked. */

@@ -1,6 +1,7 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
+import { exportFolder } from './files';
 
 export type Destination = 'photos' | 'share' | 'download';
 
@@ -18,8 +19,7 @@ export async function exportPng(
   fileName: string,
   png: Uint8Array,
 ) {
-  // The app that a file is shared to may read it late, so it stays until the next export.
-  const folder = new Directory(Paths.cache, 'exports');
+  const folder = exportFolder();
   if (folder.exists) folder.delete();
   folder.create();
   const file = new File(folder, fileName);

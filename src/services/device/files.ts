@@ -3,6 +3,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 // Files go by name alone, since iOS moves the documents folder on an update.
 const folder = () => new Directory(Paths.document, 'pictures');
 
+/** Holds the last exported poster, since the app that it is shared to may read it late. */
+export const exportFolder = () => new Directory(Paths.cache, 'exports');
+
 export async function writeFile(name: string, bytes: Uint8Array) {
   folder().create({ idempotent: true });
   new File(folder(), name).write(bytes);
@@ -29,9 +32,8 @@ export async function listFiles() {
     .map(file => file.name);
 }
 
-/** Takes the last exported poster too, which waits in the cache folder. */
 export async function deleteAllFiles() {
-  for (const each of [folder(), new Directory(Paths.cache, 'exports')]) {
+  for (const each of [folder(), exportFolder()]) {
     if (each.exists) each.delete();
   }
 }

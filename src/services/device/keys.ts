@@ -1,3 +1,5 @@
+import { BackHandler } from 'react-native';
+
 export interface KeyPress {
   key: string;
   hasShift: boolean;
@@ -8,7 +10,16 @@ export interface KeyPress {
 /** Tells whether it used the key. */
 export type KeyListener = (press: KeyPress) => boolean;
 
-// A phone reports no keys outside a text field.
+/** Takes over Android's Back, or a browser's Escape, until the returned function is called. */
+export function onDismissKey(dismiss: () => void) {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    dismiss();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
+// A phone reports no other keys outside a text field.
 
 /** Hears the keys that no control has used, until the returned function is called. */
 export const listenToKeys: (listener: KeyListener) => () => void =

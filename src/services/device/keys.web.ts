@@ -9,11 +9,16 @@ const offerTo = (listener: KeyListener) => (event: KeyboardEvent) => {
   if (listener(press)) event.preventDefault();
 };
 
-export function listenToKeys(listener: KeyListener) {
-  const onKeyDown = offerTo(listener);
-  addEventListener('keydown', onKeyDown);
-  return () => removeEventListener('keydown', onKeyDown);
+function onKeyDown(listen: (event: KeyboardEvent) => void) {
+  addEventListener('keydown', listen);
+  return () => removeEventListener('keydown', listen);
 }
+
+export const onDismissKey = (dismiss: () => void) =>
+  onKeyDown(({ key }) => key === 'Escape' && dismiss());
+
+export const listenToKeys = (listener: KeyListener) =>
+  onKeyDown(offerTo(listener));
 
 export const keyProps = (listener: KeyListener) => ({
   tabIndex: 0,
