@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import tw from 'twrnc';
 import { useDialogChange } from '@/hooks/useDialogChange';
@@ -30,6 +31,9 @@ export function WritingDialog({
   const [text, setText] = useState(initial);
   const [isLeaving, setLeaving] = useState(false);
   const { confirm, failure } = useDialogChange(() => save(text), onClose);
+  const isChanged = text.trim() !== initial;
+  // A browser's Back passes a dialog by.
+  usePreventRemove(isChanged, () => setLeaving(true));
 
   const length = countCharacters(text.trim());
   const error =
@@ -55,7 +59,7 @@ export function WritingDialog({
       confirmLabel="Save"
       canConfirm={!error}
       onConfirm={confirm}
-      onDismiss={() => (text.trim() === initial ? onClose() : setLeaving(true))}
+      onDismiss={() => (isChanged ? setLeaving(true) : onClose())}
     >
       <TextField
         label={label}

@@ -8,7 +8,7 @@ import { useNotebookUpkeep } from '@/hooks/useNotebookUpkeep';
 import { useSystemBars } from '@/hooks/useSystemBars';
 import { useLookOptions } from '@/mood/look/useMood';
 import { inertProps } from '@/services/device/keyboardAccess';
-import { keepScreensBeneath } from '@/services/device/stackOptions';
+import { keepScreensBeneath, linking } from '@/services/device/navigation';
 import { useOverlays } from '@/store/overlays';
 import type { StackRoutes } from '@/types/routes';
 import { deferred } from './deferred';
@@ -42,7 +42,11 @@ export function Router() {
   useNotebookUpkeep();
 
   return (
-    <NavigationContainer theme={CLEAR_THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={CLEAR_THEME}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
       <UnderSheet>
         <Screens />
       </UnderSheet>

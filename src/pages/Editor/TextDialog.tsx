@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import tw from 'twrnc';
 import { Button } from '@/components/Button';
@@ -46,6 +47,7 @@ export function TextDialog({ layer, onClose }: Props) {
   const isChanged = text !== (layer?.text ?? '');
 
   useEffect(() => (isChanged ? warnBeforeClosing() : undefined), [isChanged]);
+  usePreventRemove(isChanged, finish);
 
   function finish() {
     if (excess > 0) return;
