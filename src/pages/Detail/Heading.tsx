@@ -36,7 +36,7 @@ export function Heading({ film, detail }: Props) {
           width={width + PAGE_MARGIN * 2}
         />
       </View>
-      <View style={[tw`items-start gap-x-4`, !hasLargeText && tw`flex-row`]}>
+      <View style={[tw`items-start gap-x-5`, !hasLargeText && tw`flex-row`]}>
         <Card
           tilt={-2}
           tape={['topLeft', 'bottomRight']}
