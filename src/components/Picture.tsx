@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '@/hooks/catalogue/useFailure';
 import { Icon } from '@/mood/look/Icon';
+import { sealedStyle } from '@/mood/look/platformStyle';
 import { Surface } from '@/mood/look/Surface';
 import { BLANK_PICTURE } from '@/mood/palette';
 
@@ -29,7 +30,7 @@ export function Picture({ uri, width, height, isUnlit, children }: Props) {
           recyclingKey={uri}
           accessibilityLabel=""
           onError={() => setFailedAttempt(attempt)}
-          style={StyleSheet.absoluteFill}
+          style={styles.image}
         />
       ) : (
         <Icon
@@ -51,4 +52,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  image: { position: 'absolute', inset: 0, ...sealedStyle },
 });

@@ -21,3 +21,6 @@ export const offShowStyle: ViewStyle = {};
 
 /** A phone fades a view without drawing it again. */
 export const fadingLayerStyle: ViewStyle = {};
+
+/** On a phone, a picture that arrives lays nothing out. */
+export const sealedStyle = {};

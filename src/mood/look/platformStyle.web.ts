@@ -23,3 +23,6 @@ export const textScaleOf = () => TEXT_SCALE;
 export const offShowStyle = { visibility: 'hidden' };
 
 export const fadingLayerStyle = { willChange: 'opacity' };
+
+/** What changes inside a box of a set size then lays out nothing around it. */
+export const sealedStyle = { contain: 'strict' };
