@@ -30,7 +30,7 @@ export function Picture({ uri, width, height, isUnlit, children }: Props) {
           recyclingKey={uri}
           accessibilityLabel=""
           onError={() => setFailedAttempt(attempt)}
-          style={styles.image}
+          style={[StyleSheet.absoluteFill, sealedStyle]}
         />
       ) : (
         <Icon
@@ -52,5 +52,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  image: { position: 'absolute', inset: 0, ...sealedStyle },
 });

@@ -1,4 +1,9 @@
-import type { ScaledSize, TextStyle, ViewStyle } from 'react-native';
+import type {
+  ImageStyle,
+  ScaledSize,
+  TextStyle,
+  ViewStyle,
+} from 'react-native';
 import type { Pattern } from '../ruling';
 
 export const backgroundStyle = (patterns: Pattern[]): ViewStyle => ({
@@ -23,4 +28,4 @@ export const offShowStyle: ViewStyle = {};
 export const fadingLayerStyle: ViewStyle = {};
 
 /** On a phone, a picture that arrives lays nothing out. */
-export const sealedStyle = {};
+export const sealedStyle: ImageStyle = {};
