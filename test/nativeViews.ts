@@ -1,6 +1,6 @@
 // Stand-ins for the parts that need a phone's layout pass before they draw anything.
 import type { ReactNode, Ref } from 'react';
-import { setUpTests } from 'react-native-reanimated';
+import { setUpTests, type SharedValue } from 'react-native-reanimated';
 
 setUpTests();
 
@@ -31,26 +31,25 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 jest.mock('@gorhom/bottom-sheet', () => {
-  const { createContext, createElement, use, useImperativeHandle } =
+  const { useImperativeHandle } =
     jest.requireActual<typeof import('react')>('react');
-  const Controls = createContext({});
 
   function BottomSheetModal(props: {
     ref: Ref<unknown>;
+    animatedIndex: SharedValue<number>;
     onDismiss: () => void;
     children: ReactNode;
   }) {
-    const controls = { present: () => undefined, dismiss: props.onDismiss };
-    useImperativeHandle(props.ref, () => controls);
-    return createElement(Controls, { value: controls }, props.children);
+    useImperativeHandle(props.ref, () => ({
+      present: () => props.animatedIndex.set(0),
+      dismiss: props.onDismiss,
+    }));
+    return props.children;
   }
 
   return {
     ...jest.requireActual('@gorhom/bottom-sheet/mock'),
     BottomSheetModal,
-    useBottomSheetModal: function useBottomSheetModal() {
-      return use(Controls);
-    },
   };
 });
 

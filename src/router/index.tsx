@@ -1,9 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import tw from 'twrnc';
-import { useHasWaited } from '@/hooks/useHasWaited';
 import { useNotebookUpkeep } from '@/hooks/useNotebookUpkeep';
 import { useSystemBars } from '@/hooks/useSystemBars';
 import { useLookOptions } from '@/mood/look/useMood';
@@ -12,6 +11,7 @@ import { keepScreensBeneath, linking } from '@/services/device/navigation';
 import { useOverlays } from '@/store/overlays';
 import type { StackRoutes } from '@/types/routes';
 import { deferred } from './deferred';
+import { OverlaysWhenNeeded } from './OverlaysWhenNeeded';
 import { Screen } from './Screen';
 import { Tabs } from './Tabs';
 
@@ -21,12 +21,8 @@ const About = deferred('About');
 const ContentChoice = deferred('ContentChoice');
 const Detail = deferred('Detail');
 const Editor = deferred('Editor');
-const Overlays = deferred('Overlays');
 const Scrapbook = deferred('Scrapbook');
 const Trailer = deferred('Trailer');
-
-/** Long enough for the first cards to be drawn, and too short for a first tap. */
-const START_UP_MS = 1200;
 
 /** Navigators paint nothing, so only the mood's paper ever shows. */
 const CLEAR_THEME = {
@@ -101,12 +97,4 @@ function UnderSheet({ children }: { children: ReactNode }) {
       {children}
     </View>
   );
-}
-
-/** Mounting them after start-up also fetches the other screens ahead of the first tap. */
-function OverlaysWhenNeeded() {
-  const isWanted = useOverlays(({ sheet, notice }) => Boolean(sheet ?? notice));
-  const hasStarted = useHasWaited(START_UP_MS);
-
-  return <Suspense>{(isWanted || hasStarted) && <Overlays />}</Suspense>;
 }

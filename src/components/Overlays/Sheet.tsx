@@ -2,7 +2,6 @@ import {
   BottomSheetModal,
   BottomSheetModalProvider,
   BottomSheetScrollView,
-  useBottomSheetModal,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
@@ -15,10 +14,10 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import tw from 'twrnc';
 import { PAGE_MARGIN, usePageFrame } from '@/hooks/usePageFrame';
+import { useSheet } from '@/hooks/useSheet';
 import { Surface } from '@/mood/look/Surface';
 import { useLookOptions } from '@/mood/look/useMood';
 import { holdFocus } from '@/services/device/keyboardAccess';
-import { onDismissKey } from '@/services/device/keys';
 
 const SLIDE_MS = 240;
 
@@ -31,20 +30,16 @@ interface Props {
 
 /** Mounted only while open: a closed sheet's backdrop swallows touches on some Android phones. */
 export function Sheet({ label, scrim, onClosed, children }: Props) {
-  const sheet = useRef<BottomSheetModal>(null);
+  const { ref, animatedIndex, close } = useSheet();
   const insets = useSafeAreaInsets();
   const { side } = usePageFrame();
   const { reduceMotion } = useLookOptions();
 
-  useEffect(() => {
-    sheet.current?.present();
-    return onDismissKey(() => sheet.current?.dismiss());
-  }, []);
-
   return (
     <BottomSheetModalProvider>
       <BottomSheetModal
-        ref={sheet}
+        ref={ref}
+        animatedIndex={animatedIndex}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
@@ -53,14 +48,16 @@ export function Sheet({ label, scrim, onClosed, children }: Props) {
         overrideReduceMotion={
           reduceMotion ? ReduceMotion.Always : ReduceMotion.Never
         }
-        backdropComponent={props => <Scrim {...props} fill={scrim} />}
+        backdropComponent={props => (
+          <Scrim {...props} fill={scrim} close={close} />
+        )}
         backgroundComponent={Background}
         handleComponent={Handle}
         onDismiss={onClosed}
         style={{ marginHorizontal: side - PAGE_MARGIN }}
       >
         <BottomSheetScrollView>
-          <Content label={label} bottom={insets.bottom}>
+          <Content label={label} bottom={insets.bottom} close={close}>
             {children}
           </Content>
         </BottomSheetScrollView>
@@ -72,11 +69,10 @@ export function Sheet({ label, scrim, onClosed, children }: Props) {
 function Content({
   label,
   bottom,
+  close,
   children,
-}: Pick<Props, 'label' | 'children'> & { bottom: number }) {
-  const { dismiss } = useBottomSheetModal();
+}: Pick<Props, 'label' | 'children'> & { bottom: number; close: () => void }) {
   const view = useRef<View>(null);
-  const close = () => dismiss();
 
   useEffect(() => (view.current ? holdFocus(view.current) : undefined), []);
 
@@ -97,8 +93,8 @@ function Content({
 function Scrim({
   animatedIndex,
   fill,
-}: BottomSheetBackdropProps & { fill: Props['scrim'] }) {
-  const { dismiss } = useBottomSheetModal();
+  close,
+}: BottomSheetBackdropProps & { fill: Props['scrim']; close: () => void }) {
   const fade = useAnimatedStyle(() => ({
     opacity: Math.min(1, animatedIndex.get() + 1),
   }));
@@ -108,7 +104,7 @@ function Scrim({
       <Pressable
         role="button"
         aria-label="Close"
-        onPress={() => dismiss()}
+        onPress={close}
         style={tw`flex-1`}
       >
         <Surface fill={fill} style={tw`flex-1`} />
