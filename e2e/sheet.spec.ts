@@ -52,3 +52,12 @@ for (const reduceMotion of [false, true]) {
     });
   });
 }
+
+test('a tap calls off a sheet whose code has not arrived', async ({ page }) => {
+  await page.route(/deferredParts/, route => route.abort());
+  await openApp(page);
+  await button(page, /^Change mood/).click();
+  await page.mouse.click(200, 400);
+  await tab(page, 'Popular').click();
+  await expect(tab(page, 'Popular')).toHaveAttribute('aria-selected', 'true');
+});

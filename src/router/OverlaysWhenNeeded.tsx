@@ -1,4 +1,5 @@
 import { Suspense, useEffect } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 import { useHasWaited } from '@/hooks/useHasWaited';
 import { onDismissKey } from '@/services/device/keys';
 import { forgetSheet, useOverlays } from '@/store/overlays';
@@ -21,11 +22,20 @@ export function OverlaysWhenNeeded() {
   );
 }
 
-/** Lets Escape or Back call off a sheet whose code is still on its way. */
+/** Lets a tap, Escape or Back call off a sheet whose code is still on its way. */
 function AwaitedOverlays() {
   const sheet = useOverlays(overlays => overlays.sheet);
 
   useEffect(() => (sheet ? onDismissKey(forgetSheet) : undefined), [sheet]);
 
-  return null;
+  return (
+    sheet && (
+      <Pressable
+        role="button"
+        aria-label="Close"
+        onPress={forgetSheet}
+        style={StyleSheet.absoluteFill}
+      />
+    )
+  );
 }
