@@ -16,10 +16,14 @@ const CAUSES: [wording: RegExp, explanation: string][] = [
     'The notebook’s file is damaged, and has been left as it is. Restore a backup, or start again with “Delete all my data” in Settings.',
   ],
   [
-    /not secure|Invalid VFS state|AccessHandle/i,
+    /not secure|Invalid VFS state|AccessHandle|getDirectory|ReferenceError.*caches/i,
     'The browser is keeping the app from its storage. Reload the page, on localhost or over HTTPS.',
   ],
 ];
+
+/** What to tell the user, when the device's storage is to blame. */
+export const knownCause = (error: unknown) =>
+  CAUSES.find(([wording]) => wording.test(String(error)))?.[1];
 
 /** The cause of a failure to read or change the notebook, and what to do next. */
 export function explainFailure(error: unknown) {
@@ -27,9 +31,8 @@ export function explainFailure(error: unknown) {
   if (error instanceof NewerDatabaseError) {
     return 'This notebook was made by a newer version of the app, and has been left as it is. Update the app to open it.';
   }
-  const cause = CAUSES.find(([wording]) => wording.test(String(error)));
   return (
-    cause?.[1] ??
+    knownCause(error) ??
     'The storage on this device did not answer. Nothing was changed, so try again.'
   );
 }

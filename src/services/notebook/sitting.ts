@@ -8,7 +8,7 @@ import { readFile } from '@/services/device/files';
 import type { FilmRef, MovieSummary } from '@/types/film';
 import { newId } from '@/utils/newId';
 import { createBasePictures, type BasePictures } from './basePictures';
-import { NotebookError } from './failures';
+import { knownCause, NotebookError } from './failures';
 import { keepOriginal, loadPoster, savePoster } from './posters';
 
 /** One spell of work on one poster: all that the editor needs besides the edits. */
@@ -26,7 +26,8 @@ export interface Sitting {
 const loadKit = () =>
   loadDrawingKit().catch((cause: unknown) => {
     throw new NotebookError(
-      'The drawing tools did not load. Check the connection, then try again.',
+      knownCause(cause) ??
+        'The drawing tools did not load. Check the connection, then try again.',
       { cause },
     );
   });
